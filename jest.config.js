@@ -1,0 +1,32 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = ['@shopify/flash-list'];
+
+function createPhoneProject(platform) {
+  const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.js?(x)'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/contract/'],
+    modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    transformIgnorePatterns: [
+      nodeModulesPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    {
+      displayName: 'contract',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/dev/contract'],
+    },
+  ],
+};
