@@ -1,0 +1,16 @@
+/** @typedef {import('../../types/api').components['schemas']} Schemas */
+
+const LOOKUP_TIMEOUT_MS = 8000;
+
+export function createRecyclersApi(sendRequest) {
+  return {
+    /** @returns {Promise<Schemas['Recycler']>} */
+    getRecycler: (recyclerId) =>
+      sendRequest({
+        method: 'get',
+        url: `/recyclers/${recyclerId}`,
+        timeoutMs: LOOKUP_TIMEOUT_MS,
+        isExpectedBody: (body) => body?.id === recyclerId,
+      }),
+  };
+}
