@@ -1,0 +1,3 @@
+export function listRates(state) {
+  return { body: state.rates };
+}
