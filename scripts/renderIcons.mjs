@@ -13,7 +13,7 @@ const ICON_GRADIENT = 'linear-gradient(45deg, #065F46, #0B7853 45%, #17A070)';
 
 // Android guarantees only the central circle of 66 dp in a 108 dp layer. The logo's tip lies on a
 // circle 1.21 times the logo's width, so the scale must not exceed 66 / 108 / 1.21 = 0.505.
-const ADAPTIVE_LOGO_SCALE = 0.47;
+const ADAPTIVE_LOGO_SCALE = 0.44;
 
 const IMAGES = [
   { fileName: 'logo.png', size: 256 },
