@@ -1,0 +1,16 @@
+from fastapi import APIRouter
+
+from weighpoint.agents import service
+from weighpoint.agents.schemas import AgentProfile
+from weighpoint.auth.dependencies import SignedInCaller
+from weighpoint.auth.errors import UnauthorizedError
+from weighpoint.dependencies import SessionDep
+from weighpoint.errors import document_errors
+
+router = APIRouter(tags=["agents"])
+
+
+@router.get("/me", responses=document_errors(UnauthorizedError))
+async def get_me(session: SessionDep, caller: SignedInCaller) -> AgentProfile:
+    """Return the signed-in agent, whatever their status."""
+    return await service.get_profile(session, caller.agent_id)

@@ -1,0 +1,33 @@
+from typing import Annotated
+
+import structlog
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from weighpoint.auth.errors import AgentNotApprovedError, AgentSuspendedError, UnauthorizedError
+from weighpoint.auth.sessions import Caller, authenticate
+from weighpoint.dependencies import SessionDep
+
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_caller(request: Request, session: SessionDep, credentials: Credentials) -> Caller:
+    if credentials is None:
+        raise UnauthorizedError
+    caller = await authenticate(session, request.app.state.settings, credentials.credentials)
+    structlog.contextvars.bind_contextvars(agent_id=str(caller.agent_id))
+    return caller
+
+
+SignedInCaller = Annotated[Caller, Depends(get_caller)]
+
+
+async def get_approved_caller(caller: SignedInCaller) -> Caller:
+    if caller.status == "suspended":
+        raise AgentSuspendedError
+    if caller.kyc_status != "approved":
+        raise AgentNotApprovedError
+    return caller
+
+
+ApprovedCaller = Annotated[Caller, Depends(get_approved_caller)]
