@@ -18,6 +18,8 @@ const MAX_PAGE_SIZE = 500;
 
 const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
 
+export const recyclerIdSchema = z.string().regex(/^[A-Z2-7]{12}$/);
+
 const lineSchema = z.object({
   wasteType: z.enum(WASTE_TYPES),
   weightKg: z
@@ -31,7 +33,7 @@ const lineSchema = z.object({
 export const collectionSchema = z
   .object({
     id: z.guid(),
-    recyclerId: z.string().regex(/^[A-Z2-7]{12}$/),
+    recyclerId: recyclerIdSchema,
     capturedAt: timeSchema,
     lines: z
       .array(lineSchema)

@@ -41,6 +41,7 @@ export function voidCollection(state, { agent, body, pathId }) {
 
 /** The cursor is the ID of the previous page's last item. */
 export function listCollections(state, { agent, query }) {
+  requireRecordingPermission(agent);
   const { from, to, updatedAfter, type, cursor, limit } = parseInput(collectionQuerySchema, query);
   const cursorCollection = state.collections.get(cursor);
   if (cursor && !cursorCollection) throw new HttpError(422, 'validation_error');

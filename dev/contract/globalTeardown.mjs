@@ -1,0 +1,3 @@
+export default async function closeStack() {
+  await globalThis.contractStack.close();
+}
