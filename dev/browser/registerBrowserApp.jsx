@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import { App } from '../../app/App';
+import { createServices } from '../../services/createServices';
+import { createDevice } from '../../services/device/createDevice';
+import { DatePicker } from './DatePicker';
+import { LayoutDirectionView } from './LayoutDirectionView';
+import { installQrDecoder } from './qrDecoder';
+import { secureStore } from './secureStore';
+import { sharing } from './sharing';
+
+/** Runs the app in a browser, with stand-ins for the device modules that exist only on a phone. */
+export function registerBrowserApp({ apiUrl }) {
+  const device = { ...createDevice(), DatePicker, secureStore, sharing };
+
+  if (window.location.href.startsWith(device.browser.returnUrl)) {
+    // This is the popup returning from sign-in or verification. It must not start the app, because
+    // only one tab at a time can open the database.
+    maybeCompleteAuthSession();
+    return;
+  }
+
+  installQrDecoder();
+  const services = createServices({ apiUrl, device });
+  registerRootComponent(() => (
+    <LayoutDirectionView>
+      <App services={services} />
+    </LayoutDirectionView>
+  ));
+}

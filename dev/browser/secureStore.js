@@ -1,0 +1,6 @@
+/** Stands in for expo-secure-store. localStorage is not encrypted. */
+export const secureStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};
