@@ -1,12 +1,14 @@
 """Fixtures for a migrated PostgreSQL database and an in-process API."""
 
 import secrets
+from datetime import UTC, datetime
 
 import pytest
 from sqlalchemy import text
 
 from tests.databases import create_migrated_database
 from tests.factories import Factory
+from tests.kyc.fake_providers import serve_fake_provider
 from tests.servers import open_client, start_app
 from weighpoint.database import create_engine, create_session_factory
 from weighpoint.settings import DatabaseSettings, Settings
@@ -34,8 +36,22 @@ async def database_url():
         yield url
 
 
+@pytest.fixture(scope="session")
+async def shared_fake_provider():
+    async with serve_fake_provider() as fake_provider:
+        yield fake_provider
+
+
 @pytest.fixture
-def environment(database_url):
+def fake_provider(shared_fake_provider):
+    """The verification provider that `environment` points at, without sessions."""
+    yield shared_fake_provider
+    shared_fake_provider.is_responding.set()
+    shared_fake_provider.reset()
+
+
+@pytest.fixture
+def environment(database_url, fake_provider):
     """The server's environment variables. A test module overrides this fixture to change them."""
     return {
         "DATABASE_URL": database_url,
@@ -48,6 +64,9 @@ def environment(database_url):
         "OIDC_CLIENT_SECRET": secrets.token_hex(16),
         "AGENT_ELIGIBILITY": "everyone",
         "RETURN_URLS": "weighpoint://return",
+        "PRIVACY_OPERATOR_NAME": "Green & Clean",
+        "PRIVACY_CONTACT_EMAIL": "privacy@example.org",
+        **fake_provider.environment,
     }
 
 
@@ -119,3 +138,9 @@ async def agent_client(app, factory, agent):
 @pytest.fixture
 async def recycler(factory):
     return await factory.create_recycler()
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    """Move Python's clock forward. PostgreSQL's clock is not affected."""
+    return lambda duration: time_machine.move_to(datetime.now(UTC) + duration)
