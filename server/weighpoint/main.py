@@ -8,7 +8,12 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from weighpoint import health
 from weighpoint.agents import router as agents
+from weighpoint.auth import router as auth
+from weighpoint.auth.oidc import OidcClient
+from weighpoint.collections import router as collections
 from weighpoint.database import create_engine, create_session_factory
+from weighpoint.deletion import router as deletion
+from weighpoint.deletion.settings import DeletionSettings
 from weighpoint.error_handlers import add_error_handlers
 from weighpoint.errors import (
     InternalError,
@@ -16,12 +21,26 @@ from weighpoint.errors import (
     ServiceUnavailableError,
     document_errors,
 )
+from weighpoint.events import router as events
+from weighpoint.events.listener import start_event_listener
+from weighpoint.kyc import router as kyc
+from weighpoint.kyc.provider import open_kyc_provider
+from weighpoint.kyc.settings import KycSettings
 from weighpoint.logs import configure_logging
 from weighpoint.middleware import BodyLimitMiddleware, RequestMiddleware
+from weighpoint.rates import router as rates
+from weighpoint.recyclers import router as recyclers
 from weighpoint.settings import Settings
 
 ROUTERS = (
+    collections.router,
+    recyclers.router,
+    rates.router,
+    auth.router,
     agents.router,
+    kyc.router,
+    deletion.router,
+    events.router,
     health.router,
 )
 
@@ -31,7 +50,11 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     engine = create_engine(app.state.settings)
     app.state.session_factory = create_session_factory(engine)
     try:
-        yield
+        async with (
+            open_kyc_provider(app.state.kyc_settings) as app.state.kyc_provider,
+            start_event_listener(app.state.settings.database_url, engine) as app.state.event_hub,
+        ):
+            yield
     finally:
         await engine.dispose()
 
@@ -57,6 +80,9 @@ def create_app() -> FastAPI:
     configure_logging(settings.log_level)
     app = build_api()
     app.state.settings = settings
+    app.state.oidc_client = OidcClient(settings)
+    app.state.kyc_settings = KycSettings()
+    app.state.deletion_settings = DeletionSettings()
     add_error_handlers(app)
     # The middleware added last is the outermost.
     app.add_middleware(BodyLimitMiddleware)

@@ -50,7 +50,7 @@ class RequestMiddleware:
                 raise
             await render_exception(error)(scope, receive, send_with_headers)
         finally:
-            # The route template, unlike the URL, holds no sign-in code or recycler ID.
+            # The route template, unlike the URL, holds no sign-in code.
             logger.info(
                 "request",
                 method=scope["method"],

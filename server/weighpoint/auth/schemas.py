@@ -13,6 +13,12 @@ class StartedLogin(ApiModel):
     code_verifier: str
 
 
+class CallbackQuery(ApiModel):
+    state: InputText
+    code: InputText | None = None
+    error: InputText | None = None
+
+
 class SessionRequest(ApiModel):
     code: InputText
     code_verifier: InputText

@@ -1,0 +1,18 @@
+from fastapi import APIRouter
+
+from weighpoint.auth.dependencies import SignedInCaller
+from weighpoint.auth.errors import UnauthorizedError
+from weighpoint.dependencies import SessionDep
+from weighpoint.errors import document_errors
+from weighpoint.rates import service
+from weighpoint.rates.schemas import PublishedRate
+
+router = APIRouter(tags=["rates"])
+
+
+@router.get("/point-rates", responses=document_errors(UnauthorizedError))
+async def list_point_rates(session: SessionDep, _caller: SignedInCaller) -> list[PublishedRate]:
+    """List past, current and future rates, oldest first, so an offline phone switches on time."""
+    return [
+        PublishedRate.model_validate(rate._asdict()) for rate in await service.list_rates(session)
+    ]

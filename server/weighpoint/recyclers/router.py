@@ -1,0 +1,22 @@
+from fastapi import APIRouter
+
+from weighpoint.auth.dependencies import ApprovedCaller
+from weighpoint.auth.errors import APPROVED_CALLER_ERRORS
+from weighpoint.dependencies import SessionDep
+from weighpoint.errors import InvalidInputError, document_errors
+from weighpoint.recyclers import service
+from weighpoint.recyclers.errors import RecyclerNotFoundError
+from weighpoint.recyclers.schemas import RecyclerId, RecyclerProfile
+
+router = APIRouter(tags=["recyclers"])
+
+
+@router.get(
+    "/recyclers/{recycler_id}",
+    responses=document_errors(*APPROVED_CALLER_ERRORS, RecyclerNotFoundError, InvalidInputError),
+)
+async def get_recycler(
+    session: SessionDep, _caller: ApprovedCaller, recycler_id: RecyclerId
+) -> RecyclerProfile:
+    """Look up a recycler, active or blocked."""
+    return await service.get_recycler(session, recycler_id)
