@@ -8,7 +8,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.js?(x)'],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/contract/'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/(contract|faults|simulation)/'],
     modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
     transformIgnorePatterns: [
@@ -27,6 +27,10 @@ module.exports = {
       displayName: 'contract',
       testEnvironment: 'node',
       roots: ['<rootDir>/dev/contract'],
+      globalSetup: '<rootDir>/dev/contract/globalSetup.mjs',
+      globalTeardown: '<rootDir>/dev/contract/globalTeardown.mjs',
+      transform: { '\\.m?js$': 'babel-jest' },
     },
+    { displayName: 'simulation', testEnvironment: 'node', roots: ['<rootDir>/dev/simulation'] },
   ],
 };
