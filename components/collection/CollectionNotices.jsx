@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatError, formatPointsChange, formatStatusReason } from '../../localization/format';
+import { Callout } from '../ui';
+
+/** Explains every way in which a collection differs from an ordinary synced one. */
+export function CollectionNotices({ collection }) {
+  const { t } = useTranslation();
+  const { status, isVoidPending, voidRefusalCode } = collection;
+  const reason = formatStatusReason(collection);
+  const pointsChange = formatPointsChange(collection);
+  return (
+    <>
+      {status === 'queued' && <Callout text={t('collection.queuedNotice')} />}
+      {status === 'rejected' && (
+        <Callout tone="error" title={reason} text={t('collection.rejectedNotice')} />
+      )}
+      {status === 'voided' && reason && (
+        <Callout tone="neutral" title={t('void.reason')} text={reason} />
+      )}
+      {isVoidPending && <Callout text={t('void.pending')} />}
+      {voidRefusalCode && <Callout title={t('void.refused')} text={formatError(voidRefusalCode)} />}
+      {pointsChange && (
+        <Callout tone="primary" title={pointsChange} text={t('collection.pointsChangedNotice')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useAppearance } from '../../hooks/useAppearance';
+
+const CORNERS_PATH = [
+  'M2 22V12A10 10 0 0 1 12 2H22',
+  'M78 2H88A10 10 0 0 1 98 12V22',
+  'M98 78V88A10 10 0 0 1 88 98H78',
+  'M22 98H12A10 10 0 0 1 2 88V78',
+].join('');
+
+/** The square's four corners, scaled down to fit the available height. */
+export function ScanFrame({ isInvalid }) {
+  const { colors } = useAppearance();
+  return (
+    <View aria-hidden style={styles.frame}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100">
+        <Path
+          d={CORNERS_PATH}
+          fill="none"
+          stroke={isInvalid ? colors.onDarkError : colors.onDarkAccent}
+          strokeWidth={2.2}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, width: 264, maxHeight: 264 } });

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { G, Rect, Text as SvgText } from 'react-native-svg';
+
+import { WASTE_TYPES } from '../../domain/limits';
+import { useAppearance } from '../../hooks/useAppearance';
+import { formatNumber } from '../../localization/format';
+import { FONTS } from '../../styles/tokens';
+import { AppText } from '../ui';
+import { ChartPanel, useChartProps } from './ChartPanel';
+
+// Leaves room for the value above the tallest bar.
+const AXIS_HEADROOM = 1.15;
+const MIN_BAR_HEIGHT = 3;
+
+export function MaterialChart({ kgByWasteType }) {
+  const { t } = useTranslation();
+  const { colors } = useAppearance();
+  const chartProps = useChartProps();
+  const data = WASTE_TYPES.map((wasteType) => ({
+    wasteType,
+    name: t(`wasteTypes.${wasteType}.name`),
+    weightKg: kgByWasteType[wasteType],
+  }));
+  const maxKg = Math.max(1, ...data.map((entry) => entry.weightKg));
+  const summary = data.map(
+    (entry) => `${entry.name} ${t('units.weight', { value: entry.weightKg })}`,
+  );
+
+  function renderBar({ bar }) {
+    const height = Math.max(bar.height, MIN_BAR_HEIGHT);
+    const top = bar.baselineY - height;
+    return (
+      <G key={bar.key}>
+        <Rect
+          x={bar.x}
+          y={top}
+          width={bar.width}
+          height={height}
+          rx={Math.min(8, height / 2)}
+          fill={colors.tones[bar.raw.wasteType].text}
+        />
+        <SvgText
+          x={bar.x + bar.width / 2}
+          y={top - 7}
+          textAnchor="middle"
+          fontFamily={FONTS.medium}
+          fontSize={13}
+          fill={colors.text}
+        >
+          {formatNumber(bar.value)}
+        </SvgText>
+      </G>
+    );
+  }
+
+  return (
+    <ChartPanel
+      title={t('stats.byMaterial')}
+      summary={summary.join(', ')}
+      accessory={
+        <AppText variant="small" color="muted">
+          {t('stats.kgThisWeek')}
+        </AppText>
+      }
+    >
+      <BarChart
+        {...chartProps}
+        data={data}
+        xKey="name"
+        yKey="weightKg"
+        yDomain={[0, maxKg * AXIS_HEADROOM]}
+        labelStrategy="show"
+        showYAxisLabels={false}
+        showHorizontalGridLines={false}
+        renderBar={renderBar}
+      />
+    </ChartPanel>
+  );
+}

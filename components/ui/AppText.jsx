@@ -1,0 +1,41 @@
+import { Text } from 'react-native';
+
+import { createStyleHook, useAppearance } from '../../hooks/useAppearance';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../styles/tokens';
+
+/**
+ * @param {keyof TEXT_VARIANTS} [props.variant]
+ * @param {string} [props.color] A key of the theme's colors.
+ * @param {string} [props.tone] A key of the theme's tones. It takes precedence over `color`.
+ * @param {'start' | 'center' | 'end'} [props.align]
+ * @param {boolean} [props.isFixed] Limits the font scale, for text in a space that cannot grow.
+ */
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  tone,
+  align = 'start',
+  isFixed = false,
+  style,
+  ...textProps
+}) {
+  const { colors } = useAppearance();
+  const styles = useStyles();
+  const colorStyle = { color: tone ? colors.tones[tone].text : colors[color] };
+  return (
+    <Text
+      maxFontSizeMultiplier={isFixed ? MAX_FONT_SCALE.fixed : MAX_FONT_SCALE.body}
+      style={[styles.text, styles[variant], styles[align], colorStyle, style]}
+      {...textProps}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ direction }) => ({
+  ...TEXT_VARIANTS,
+  text: { writingDirection: direction },
+  // React Native mirrors 'left' and 'right' in a right-to-left layout.
+  start: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  end: { textAlign: 'right' },
+}));

@@ -1,0 +1,20 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import { useAppearance } from '../../hooks/useAppearance';
+
+const DIRECTIONAL_ICONS = new Set(['arrow-right', 'chevron-left', 'chevron-right', 'logout']);
+const MIRRORED = { transform: [{ scaleX: -1 }] };
+
+/** A decorative glyph. `color` and `tone` are theme keys, as in AppText. */
+export function Icon({ name, size = 22, color = 'text', tone }) {
+  const { colors, direction } = useAppearance();
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={tone ? colors.tones[tone].text : colors[color]}
+      style={direction === 'rtl' && DIRECTIONAL_ICONS.has(name) ? MIRRORED : undefined}
+    />
+  );
+}

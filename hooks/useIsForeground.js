@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** The iOS state 'inactive' (a system prompt covers the app) counts as foreground. */
+export function useIsForeground() {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+}
