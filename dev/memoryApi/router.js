@@ -51,12 +51,18 @@ export function matchRoute(method, path) {
   return { route: null };
 }
 
-/** Runs `request` against `state` and returns `{ status, headers, text }`. */
+/**
+ * Runs `request` against `state` and returns `{ status, headers, text }`. For assertions, it notes
+ * `handledAt`, `agentId` and any `errorCode` on `request`.
+ */
 export function handleRequest(state, request) {
+  request.handledAt = state.getCurrentTime();
+  request.agentId = findSession(state, request.token)?.agentId ?? null;
   try {
     return createJsonResponse(state, callHandler(state, request));
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;
+    request.errorCode = error.code;
     return createErrorResponse(state, error);
   }
 }

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+
+import { MAX_RETRY_DELAY_MS } from '../../services/sync/retryDelay';
+import { MINUTE_MS } from '../testing/testApp';
+import { runCommand } from './commands';
+import {
+  checkLedger,
+  checkPhoneCollections,
+  checkRequests,
+  checkVisibleCollections,
+} from './invariants';
+import {
+  advanceTime,
+  flushPromises,
+  runMicrotasks,
+  runTimersUntil,
+  waitForResult,
+} from './scheduler';
+import { createWorld, getSignedInAgent, signIn, switchAgent } from './world';
+
+/** Longer than any delayed request or response. */
+const IN_FLIGHT_TIMEOUT_MS = 2 * MINUTE_MS;
+const RECOVERY_TIMEOUT_MS = MAX_RETRY_DELAY_MS + IN_FLIGHT_TIMEOUT_MS;
+
+/** Ends every fault. The app is notified only of what a phone would report. */
+async function endFaults(world) {
+  const { server, device } = world;
+  server.clearFaults();
+  server.setOnline(true);
+  for (const agentId of world.agentIds) server.updateAgent(agentId, { status: 'active' });
+  device.controls.database.failStatements(null);
+  if (!(await device.network.isConnected())) device.controls.setOnline(true);
+  device.controls.setForeground(true);
+  await advanceTime(IN_FLIGHT_TIMEOUT_MS);
+}
+
+/** The queue must empty without Sync now; the agent only signs in again after a 401. */
+async function waitForEmptyQueue(world) {
+  const getQueuedCount = () => world.stores.sync.state$.peek().queuedCount;
+  await runTimersUntil(() => getQueuedCount() === 0, RECOVERY_TIMEOUT_MS);
+  assert.equal(getQueuedCount(), 0, `The queue is not empty after ${RECOVERY_TIMEOUT_MS} ms`);
+}
+
+/** Lets the current agent's queue drain, then returns that agent's collections on the phone. */
+async function recoverAgent(world) {
+  await waitForEmptyQueue(world);
+  // An expired token may go unnoticed while the queue is empty.
+  await waitForResult(world.stores.session.refreshAgent());
+  await signIn(world);
+  assert(getSignedInAgent(world), 'Sign-in failed although every fault has ended');
+  await waitForEmptyQueue(world);
+
+  assert.deepEqual(await waitForResult(world.stores.sync.syncNow()), {});
+  const { collections } = await waitForResult(world.stores.history.getExportCollections());
+  checkPhoneCollections(world, collections);
+  return collections;
+}
+
+/**
+ * Runs `steps`, ends all faults and checks the invariants.
+ *
+ * @param {object} [serverOptions] Passed to createMemoryApi.
+ * @returns {Promise<object[]>} The final state of every confirmed collection on the phone.
+ */
+export async function runSequence(steps, serverOptions) {
+  const world = await createWorld(serverOptions);
+  try {
+    for (const { command, tickCount } of steps) {
+      await runCommand(world, command);
+      if (tickCount === null) {
+        await flushPromises();
+        checkVisibleCollections(world);
+      } else {
+        await runMicrotasks(tickCount);
+      }
+    }
+
+    await endFaults(world);
+    const otherAgentIds = world.agentIds.filter((agentId) => agentId !== world.currentAgentId);
+    const collections = await recoverAgent(world);
+    for (const agentId of otherAgentIds) {
+      await switchAgent(world, agentId);
+      collections.push(...(await recoverAgent(world)));
+    }
+    checkRequests(world);
+    checkLedger(world);
+    return collections;
+  } finally {
+    await world.stores.stop();
+  }
+}
