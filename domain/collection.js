@@ -1,5 +1,5 @@
 import { sumDecimals } from './decimal';
-import { VOID_WINDOW_MS } from './limits';
+import { MAX_VOID_REASON_LENGTH, VOID_WINDOW_MS } from './limits';
 
 export const NO_POSITION = { lat: null, lng: null, accuracyM: null };
 
@@ -61,6 +61,14 @@ export function canVoid(collection, now) {
   return isCounted && now < collection.voidableUntil;
 }
 
+/** Returns the reason as the server accepts it, or null if it is empty or too long. */
+export function parseVoidReason(text) {
+  // An input's length limit can cut an emoji in half, and the server refuses an unpaired surrogate.
+  const reason = text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD').trim();
+  const characterCount = Array.from(reason).length;
+  return characterCount > 0 && characterCount <= MAX_VOID_REASON_LENGTH ? reason : null;
+}
+
 /** Returns the first 8 hex digits of a UUID as a short reference, such as `9F3A-21C7`. */
 export function getReference(id) {
   return `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();
@@ -76,11 +84,17 @@ export function getInitial(name) {
   return firstCharacter?.toUpperCase() ?? null;
 }
 
+export function getWeightOfType({ lines }, wasteType) {
+  return sumDecimals(
+    lines.filter((line) => line.wasteType === wasteType).map((line) => line.weightKg),
+  );
+}
+
 /** Returns the waste type with the greatest total weight; the earliest line wins a tie. */
-export function getMainWasteType({ lines }) {
-  const getTotalKg = (wasteType) =>
-    sumDecimals(lines.filter((line) => line.wasteType === wasteType).map((line) => line.weightKg));
-  return lines
+export function getMainWasteType(collection) {
+  return collection.lines
     .map((line) => line.wasteType)
-    .reduce((heaviest, next) => (getTotalKg(next) > getTotalKg(heaviest) ? next : heaviest));
+    .reduce((heaviest, next) =>
+      getWeightOfType(collection, next) > getWeightOfType(collection, heaviest) ? next : heaviest,
+    );
 }

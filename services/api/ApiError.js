@@ -1,3 +1,6 @@
+/** The codes with which the API refuses an agent who may not record. */
+export const AGENT_REFUSAL_CODES = ['agent_suspended', 'agent_not_approved'];
+
 /** A request that did not produce the expected response from the API. */
 export class ApiError extends Error {
   /**

@@ -2,7 +2,7 @@
 
 export function createAgentApi(sendRequest) {
   return {
-    /** @returns {Promise<Schemas['Agent']>} */
+    /** @returns {Promise<Schemas['AgentProfile']>} */
     getProfile: () =>
       sendRequest({
         method: 'get',
@@ -19,7 +19,7 @@ export function createAgentApi(sendRequest) {
         isExpectedBody: (body) => typeof body?.sessionId === 'string',
       }),
 
-    /** @returns {Promise<Schemas['DeletionRequest']>} */
+    /** @returns {Promise<Schemas['DeletionRequestOutput']>} */
     requestDeletion: () =>
       sendRequest({
         method: 'post',

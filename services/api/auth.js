@@ -4,7 +4,7 @@ const hasToken = (body) => typeof body?.token === 'string';
 
 export function createAuthApi(sendRequest) {
   return {
-    /** @returns {Promise<Schemas['LoginStart']>} */
+    /** @returns {Promise<Schemas['StartedLogin']>} */
     startLogin: (returnUrl) =>
       sendRequest({
         method: 'post',
@@ -13,7 +13,7 @@ export function createAuthApi(sendRequest) {
         isExpectedBody: (body) => typeof body?.authorizationUrl === 'string',
       }),
 
-    /** @returns {Promise<Schemas['Session']>} */
+    /** @returns {Promise<Schemas['CreatedSession']>} */
     createSession: ({ code, codeVerifier }) =>
       sendRequest({
         method: 'post',

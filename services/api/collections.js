@@ -10,14 +10,16 @@ function isStoredCollection(body, id) {
 }
 
 function isBatchResult(result, id) {
-  return result?.id === id && (isStoredCollection(result.collection, id) || isErrorBody(result.error));
+  return (
+    result?.id === id && (isStoredCollection(result.collection, id) || isErrorBody(result.error))
+  );
 }
 
 export function createCollectionsApi(sendRequest) {
   return {
     /**
      * @param {Schemas['CollectionInput']} input
-     * @returns {Promise<Schemas['Collection']>}
+     * @returns {Promise<Schemas['StoredCollection']>}
      */
     createCollection: (input) =>
       sendRequest({
@@ -42,7 +44,7 @@ export function createCollectionsApi(sendRequest) {
           inputs.every((input, index) => isBatchResult(body.results[index], input.id)),
       }),
 
-    /** @returns {Promise<Schemas['Collection']>} */
+    /** @returns {Promise<Schemas['StoredCollection']>} */
     voidCollection: (id, { reason, voidedAt }) =>
       sendRequest({
         method: 'post',

@@ -11,25 +11,15 @@ import { createRecyclersApi } from './recyclers';
  * @param {object} options
  * @param {string} options.apiUrl
  * @param {import('axios').AxiosAdapter} [options.httpAdapter] Must honor `config.signal`.
+ * @param {AbortSignal} [options.signal] Cancels every current and later request.
  * @param {() => string | null} [options.getToken] Supplies the bearer token of each request.
  * @param {() => void} [options.onUnauthorized] Called when the API refuses the token.
+ * @param {() => void} [options.onAgentRefused] Called when the agent turns out to be unable to record.
  * @param {(sample: { serverTime: number, sentAt: number, receivedAt: number }) => void}
  *   [options.onServerTime] Called with the Date header of each API response.
  */
-export function createApi({
-  apiUrl,
-  httpAdapter,
-  getToken = () => null,
-  onUnauthorized = () => {},
-  onServerTime = () => {},
-}) {
-  const sendRequest = createHttpClient({
-    apiUrl,
-    httpAdapter,
-    getToken,
-    onUnauthorized,
-    onServerTime,
-  });
+export function createApi(options) {
+  const sendRequest = createHttpClient(options);
   return {
     auth: createAuthApi(sendRequest),
     agent: createAgentApi(sendRequest),

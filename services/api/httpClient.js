@@ -1,6 +1,6 @@
 import { create as createAxios } from 'axios';
 
-import { ApiError } from './ApiError';
+import { AGENT_REFUSAL_CODES, ApiError } from './ApiError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -14,14 +14,25 @@ export function isErrorBody(body) {
  * A proxy or a Wi-Fi login page can answer with any status, so a response counts as the API's only
  * if its body is the API's error body or passes the request's `isExpectedBody`.
  */
-export function createHttpClient({ apiUrl, httpAdapter, getToken, onUnauthorized, onServerTime }) {
+export function createHttpClient({
+  apiUrl,
+  httpAdapter,
+  signal,
+  getToken = () => null,
+  onUnauthorized,
+  onAgentRefused,
+  onServerTime,
+}) {
   const client = createAxios({ baseURL: apiUrl, adapter: httpAdapter, validateStatus: () => true });
 
   // The `timeout` option of axios does not cover every phase of a request on Android.
   async function sendWithTimeout(config, timeoutMs) {
     const token = getToken();
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const abortRequest = () => controller.abort();
+    const timer = setTimeout(abortRequest, timeoutMs);
+    signal?.addEventListener('abort', abortRequest);
+    if (signal?.aborted) abortRequest();
     try {
       return await client.request({
         ...config,
@@ -29,11 +40,12 @@ export function createHttpClient({ apiUrl, httpAdapter, getToken, onUnauthorized
         signal: controller.signal,
       });
     } catch (error) {
-      throw controller.signal.aborted
+      throw controller.signal.aborted && !signal?.aborted
         ? new ApiError({ code: 'timeout', message: `No response within ${timeoutMs} ms` })
         : new ApiError({ code: 'network', message: error.message });
     } finally {
       clearTimeout(timer);
+      signal?.removeEventListener('abort', abortRequest);
     }
   }
 
@@ -51,10 +63,11 @@ export function createHttpClient({ apiUrl, httpAdapter, getToken, onUnauthorized
     }
 
     const serverTime = Date.parse(headers.get('date'));
-    if (!Number.isNaN(serverTime)) onServerTime({ serverTime, sentAt, receivedAt: Date.now() });
+    if (!Number.isNaN(serverTime)) onServerTime?.({ serverTime, sentAt, receivedAt: Date.now() });
 
     if (isSuccess) return body;
-    if (status === 401 && body.code === 'unauthorized') onUnauthorized();
+    if (status === 401 && body.code === 'unauthorized') onUnauthorized?.();
+    if (AGENT_REFUSAL_CODES.includes(body.code)) onAgentRefused?.();
     throw new ApiError({ code: body.code, message: body.message, status, isFromApi: true });
   };
 }

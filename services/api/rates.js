@@ -2,7 +2,7 @@
 
 export function createRatesApi(sendRequest) {
   return {
-    /** @returns {Promise<Schemas['PointRate'][]>} Past, current and future rates. */
+    /** @returns {Promise<Schemas['PublishedRate'][]>} Past, current and future rates. */
     listRates: () =>
       sendRequest({
         method: 'get',

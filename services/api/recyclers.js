@@ -4,7 +4,7 @@ const LOOKUP_TIMEOUT_MS = 8000;
 
 export function createRecyclersApi(sendRequest) {
   return {
-    /** @returns {Promise<Schemas['Recycler']>} */
+    /** @returns {Promise<Schemas['RecyclerProfile']>} */
     getRecycler: (recyclerId) =>
       sendRequest({
         method: 'get',

@@ -1,0 +1,18 @@
+import { ACCOUNT_SETTING_KEYS } from './settings';
+
+/**
+ * Deletes the cached profile and every collection that the server can supply again.
+ * Drafts, queued collections and rejected collections stay for their owners.
+ */
+export function deleteAccountData(database) {
+  return database.runTransaction(async (connection) => {
+    await connection.runAsync(
+      'DELETE FROM settings WHERE key IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(ACCOUNT_SETTING_KEYS)],
+    );
+    await connection.runAsync(
+      'DELETE FROM collections WHERE rejectCode IS NULL AND id NOT IN (SELECT collectionId FROM queue)',
+      [],
+    );
+  });
+}

@@ -1,0 +1,68 @@
+import { getWeightOfType } from '../../domain/collection';
+import { WASTE_TYPES } from '../../domain/limits';
+
+/** The fields that the phone sets at confirmation and the server's copy then replaces. */
+const SHARED_FIELDS = [
+  'id',
+  'recyclerId',
+  'recyclerInitial',
+  'lines',
+  'totalKg',
+  'totalPoints',
+  'lat',
+  'lng',
+  'accuracyM',
+  'capturedAt',
+  'voidableUntil',
+];
+const REPLACED_COLUMNS = [...SHARED_FIELDS, ...WASTE_TYPES.map(getWeightColumn)];
+const INSERTED_COLUMNS = [...REPLACED_COLUMNS, 'status', 'voidReason'];
+
+export const SELECT_COLLECTIONS_SQL = `
+  SELECT ${SHARED_FIELDS.join(', ')}, devicePoints, status, rejectCode, voidReason, voidRefusalCode,
+    status = 'voided' AND id IN (SELECT collectionId FROM queue) AS isVoidPending
+  FROM collections`;
+
+// All rows travel as one JSON parameter, so a batch costs one call into native code.
+// A void is final: neither a stale page nor the upload that precedes a pending void reverts it.
+const UPSERT_COLLECTIONS_SQL = `
+  INSERT INTO collections (agentId, ${INSERTED_COLUMNS.join(', ')})
+  SELECT $agentId, ${INSERTED_COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')}
+  FROM json_each($rows) WHERE true
+  ON CONFLICT (id) DO UPDATE SET
+    ${REPLACED_COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ')},
+    devicePoints = iif(totalPoints = excluded.totalPoints, devicePoints, totalPoints),
+    status = iif(status = 'voided' AND rejectCode IS NULL, status, excluded.status),
+    voidReason = coalesce(excluded.voidReason, voidReason),
+    rejectCode = NULL,
+    isRejectionUnseen = 0`;
+
+/** Returns the column that holds a collection's total weight of `wasteType`. */
+export function getWeightColumn(wasteType) {
+  if (!WASTE_TYPES.includes(wasteType)) {
+    throw new RangeError(`wasteType must be one of ${WASTE_TYPES.join(', ')}; got ${wasteType}`);
+  }
+  return `${wasteType}Kg`;
+}
+
+/** Converts a row of SELECT_COLLECTIONS_SQL to a Collection. */
+export function parseCollectionRow(row) {
+  return { ...row, lines: JSON.parse(row.lines), isVoidPending: Boolean(row.isVoidPending) };
+}
+
+/** Returns the values of INSERTED_COLUMNS, in order. */
+function toColumnValues(collection) {
+  return [
+    ...SHARED_FIELDS.map((field) => collection[field]),
+    ...WASTE_TYPES.map((wasteType) => getWeightOfType(collection, wasteType)),
+    collection.status,
+    collection.voidReason,
+  ];
+}
+
+export function upsertCollections(connection, agentId, collections) {
+  return connection.runAsync(UPSERT_COLLECTIONS_SQL, {
+    $agentId: agentId,
+    $rows: JSON.stringify(collections.map(toColumnValues)),
+  });
+}

@@ -1,0 +1,43 @@
+import { observable } from '@legendapp/state';
+
+import { catchErrorCode } from '../errors';
+
+const WRONG_CLOCK_OFFSET_MS = 5 * 60 * 1000;
+const DATE_HEADER_RESOLUTION_MS = 1000;
+
+export function isOffsetExcessive(offsetMs) {
+  return Math.abs(offsetMs) > WRONG_CLOCK_OFFSET_MS;
+}
+
+/**
+ * The server read its clock between `sentAt` and `receivedAt`, which bounds the offset. Within those
+ * bounds the offset does not change, so neither latency nor a suspended app disturbs it.
+ */
+function estimateOffset(currentOffsetMs, { serverTime, sentAt, receivedAt }) {
+  const minOffsetMs = serverTime - receivedAt;
+  const maxOffsetMs = serverTime + DATE_HEADER_RESOLUTION_MS - Math.min(sentAt, receivedAt);
+  if (currentOffsetMs >= minOffsetMs && currentOffsetMs <= maxOffsetMs) return currentOffsetMs;
+  return Math.min(Math.max(0, minOffsetMs), maxOffsetMs);
+}
+
+/** The phone's clock, corrected by the Date header of the API's responses. */
+export function createClock(settings) {
+  const offsetMs$ = observable(0);
+
+  return {
+    offsetMs$,
+
+    getTime: () => Date.now() + offsetMs$.peek(),
+
+    async restoreOffset() {
+      offsetMs$.set((await settings.getValue('clockOffsetMs')) ?? 0);
+    },
+
+    recordServerTime(sample) {
+      const offsetMs = estimateOffset(offsetMs$.peek(), sample);
+      if (offsetMs === offsetMs$.peek()) return;
+      offsetMs$.set(offsetMs);
+      catchErrorCode(() => settings.setValue('clockOffsetMs', offsetMs));
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { observable } from '@legendapp/state';
+
+import { createHistoryList } from './historyList';
+import { updateState } from './updateState';
+import { watchCollections } from './watchCollections';
+
+const NO_FILTER = { from: null, to: null, wasteType: null };
+const EMPTY_LIST_STATE = {
+  status: 'loading',
+  items: [],
+  isLoadingMore: false,
+  downloadErrorCode: null,
+};
+
+export function createHistoryStore({ services, activeAccount, sync }) {
+  const state$ = observable({ ...EMPTY_LIST_STATE, filter: NO_FILTER, isRefreshing: false });
+  let list = null;
+
+  function replaceList(filter) {
+    const account = activeAccount.get();
+    list?.close();
+    list =
+      account &&
+      createHistoryList({ account, filter, onChange: (changes) => updateState(state$, changes) });
+    updateState(state$, { ...EMPTY_LIST_STATE, filter });
+  }
+
+  const reloadList = () => list?.reload();
+
+  activeAccount.onChange(() => replaceList(NO_FILTER));
+
+  return {
+    state$,
+
+    subscribe: () => watchCollections({ services, activeAccount }, reloadList),
+
+    async setFilter(changes) {
+      replaceList({ ...state$.peek().filter, ...changes });
+      await reloadList();
+    },
+
+    async loadMore() {
+      await list?.loadMore();
+    },
+
+    async refresh() {
+      updateState(state$, { isRefreshing: true });
+      const [{ errorCode }] = await Promise.all([sync.syncNow(), reloadList()]);
+      updateState(state$, { isRefreshing: false });
+      if (errorCode && list) updateState(state$, { downloadErrorCode: errorCode });
+    },
+
+    getExportCollections: async () => list?.getExportCollections() ?? { errorCode: 'unauthorized' },
+  };
+}
