@@ -19,8 +19,8 @@ def build_database_url(database_name):
     return urlsplit(POSTGRES_URL)._replace(path=f"/{database_name}").geturl()
 
 
-async def run_maintenance_sql(statement):
-    connection = await asyncpg.connect(POSTGRES_URL)
+async def run_maintenance_sql(statement, database_url=POSTGRES_URL):
+    connection = await asyncpg.connect(database_url)
     try:
         return await connection.fetch(statement)
     finally:
@@ -38,13 +38,19 @@ async def run_alembic(database_url, *arguments):
 
 
 @asynccontextmanager
-async def create_migrated_database(name_prefix):
-    """Yield the URL of a new database at the latest revision, then drop it."""
+async def create_empty_database(name_prefix):
+    """Yield the URL of a new database, then drop it."""
     database_name = f"{name_prefix}_{secrets.token_hex(4)}"
     await run_maintenance_sql(f"CREATE DATABASE {database_name}")
     try:
-        database_url = build_database_url(database_name)
-        await run_alembic(database_url, "upgrade", "head")
-        yield database_url
+        yield build_database_url(database_name)
     finally:
         await run_maintenance_sql(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+@asynccontextmanager
+async def create_migrated_database(name_prefix):
+    """Yield the URL of a new database at the latest revision, then drop it."""
+    async with create_empty_database(name_prefix) as database_url:
+        await run_alembic(database_url, "upgrade", "head")
+        yield database_url

@@ -28,6 +28,7 @@ def open_client(app, headers=None):
 async def serve_on_loopback(app):
     """Serve `app` on a free port, without running its lifespan, and yield its base URL."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
         serving = asyncio.create_task(server.serve([listener]))
         try:

@@ -48,6 +48,8 @@ ROUTERS = (
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     engine = create_engine(app.state.settings)
+    app.state.engine = engine
+    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     app.state.session_factory = create_session_factory(engine)
     try:
         async with (

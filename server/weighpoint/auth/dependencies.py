@@ -6,23 +6,22 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from weighpoint.auth.errors import AgentNotApprovedError, AgentSuspendedError, UnauthorizedError
 from weighpoint.auth.sessions import Caller, authenticate
-from weighpoint.dependencies import SessionDep
+from weighpoint.dependencies import connect_for_reading
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_caller(request: Request, session: SessionDep, credentials: Credentials) -> Caller:
+async def get_caller(request: Request, credentials: Credentials) -> Caller:
     if credentials is None:
         raise UnauthorizedError
-    caller = await authenticate(session, request.app.state.settings, credentials.credentials)
+    async with connect_for_reading(request) as connection:
+        caller = await authenticate(connection, request.app.state.settings, credentials.credentials)
     structlog.contextvars.bind_contextvars(agent_id=str(caller.agent_id))
     return caller
 
 
-SignedInCaller = Annotated[Caller, Depends(get_caller)]
-
-
-async def get_approved_caller(caller: SignedInCaller) -> Caller:
+async def get_approved_caller(request: Request, credentials: Credentials) -> Caller:
+    caller = await get_caller(request, credentials)
     if caller.status == "suspended":
         raise AgentSuspendedError
     if caller.kyc_status != "approved":
@@ -30,4 +29,5 @@ async def get_approved_caller(caller: SignedInCaller) -> Caller:
     return caller
 
 
+SignedInCaller = Annotated[Caller, Depends(get_caller)]
 ApprovedCaller = Annotated[Caller, Depends(get_approved_caller)]

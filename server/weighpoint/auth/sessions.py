@@ -1,14 +1,14 @@
 """Bearer tokens: JWTs that name a row of auth_sessions."""
 
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, insert, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from weighpoint.agents.models import Agent, AgentStatus, KycStatus
 from weighpoint.auth.errors import UnauthorizedError
@@ -18,6 +18,12 @@ from weighpoint.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=30)
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
+
+
+class TokenClaims(NamedTuple):
+    auth_session_id: UUID
+    expires_at: datetime
 
 
 class Caller(NamedTuple):
@@ -50,24 +56,26 @@ def encode_token(settings: Settings, auth_session_id: UUID, expires_at: datetime
     )
 
 
-def decode_token(settings: Settings, token: str) -> UUID:
-    """Return the ID of the auth session that `token` names."""
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def decode_token(secret: SecretStr, token: str) -> TokenClaims:
+    """Verify the signature. The result is cached, so the caller checks the expiry."""
     try:
         claims = jwt.decode(
             token,
-            load_key(settings.token_secret),
+            load_key(secret),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["exp", "sid"]},
         )
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError from error
-    return UUID(claims["sid"])
+    return TokenClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
 
 
-async def authenticate(session: AsyncSession, settings: Settings, token: str) -> Caller:
-    result = await session.execute(
-        SELECT_CALLER, {"auth_session_id": decode_token(settings, token)}
-    )
+async def authenticate(connection: AsyncConnection, settings: Settings, token: str) -> Caller:
+    claims = decode_token(settings.token_secret, token)
+    if claims.expires_at <= datetime.now(UTC):
+        raise UnauthorizedError
+    result = await connection.execute(SELECT_CALLER, {"auth_session_id": claims.auth_session_id})
     row = result.first()
     if row is None:
         raise UnauthorizedError

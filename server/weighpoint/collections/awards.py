@@ -21,7 +21,7 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from weighpoint.auth.sessions import Caller
 from weighpoint.collections.models import Collection
@@ -102,7 +102,7 @@ AWARD_COLLECTIONS = build_award_statement()
 
 
 async def record_collections(
-    session: AsyncSession, caller: Caller, submissions: Sequence[CollectionInput]
+    connection: AsyncConnection, caller: Caller, submissions: Sequence[CollectionInput]
 ) -> list[Outcome]:
     """Store and award the acceptable submissions. Return one outcome for each, in order."""
     if not submissions:
@@ -111,11 +111,11 @@ async def record_collections(
     received_at = datetime.now(UTC)
     recycler_ids = [submission.recycler_id for submission in submissions]
     capture_times = [submission.captured_at for submission in submissions]
-    rates = await list_rates(session, since=min(received_at, *capture_times))
-    recyclers = await lock_recyclers(session, recycler_ids)
+    rates = await list_rates(connection, since=min(received_at, *capture_times))
+    recyclers = await lock_recyclers(connection, recycler_ids)
     # A separate statement, so that its snapshot includes what the locks' last holders committed.
     stored_collections = await fetch_collections(
-        session,
+        connection,
         SELECT_RELATED_COLLECTIONS,
         {
             "collection_ids": [submission.id for submission in submissions],
@@ -133,10 +133,10 @@ async def record_collections(
         for outcome in outcomes
         if isinstance(outcome, Acceptance) and not outcome.is_replay
     ]
-    if await award_collections(session, new_collections) < len(new_collections):
+    if await award_collections(connection, new_collections) < len(new_collections):
         # A concurrent request committed one of the IDs for a recycler that is not locked here.
-        await session.rollback()
-        return await record_collections(session, caller, submissions)
+        # The next pass sees that row, and treats the rows of this pass as replays.
+        return await record_collections(connection, caller, submissions)
 
     for submission, outcome in zip(submissions, outcomes, strict=True):
         if isinstance(outcome, ApiError):
@@ -144,13 +144,15 @@ async def record_collections(
     return outcomes
 
 
-async def award_collections(session: AsyncSession, collections: Sequence[StoredCollection]) -> int:
+async def award_collections(
+    connection: AsyncConnection, collections: Sequence[StoredCollection]
+) -> int:
     """Return how many of `collections` were inserted."""
     if not collections:
         return 0
     # vars(), unlike model_dump(), keeps the field that responses exclude.
     collections_json = to_json([vars(collection) for collection in collections], by_alias=False)
-    result = await session.execute(
+    result = await connection.execute(
         AWARD_COLLECTIONS, {"collections_json": collections_json.decode()}
     )
     return result.scalar_one()

@@ -5,7 +5,7 @@ from uuid import UUID
 
 import structlog
 from pydantic import BaseModel, ValidationError
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from weighpoint.auth.sessions import Caller
 from weighpoint.collections.awards import record_collections
@@ -34,7 +34,7 @@ def build_result(item_id: UUID | None, outcome: Outcome) -> BatchItemResult:
 
 
 async def record_batch(
-    session: AsyncSession, caller: Caller, items: Sequence[object]
+    connection: AsyncConnection, caller: Caller, items: Sequence[object]
 ) -> list[BatchItemResult]:
     """Return one result for each of the unvalidated `items`, in order."""
     submissions_by_index = {}
@@ -47,7 +47,7 @@ async def record_batch(
             results_by_index[index] = build_result(parse_item_id(item), error)
             logger.warning("collection_rejected", error_code=error.code, reason=error.message)
 
-    outcomes = await record_collections(session, caller, list(submissions_by_index.values()))
+    outcomes = await record_collections(connection, caller, list(submissions_by_index.values()))
     for (index, submission), outcome in zip(submissions_by_index.items(), outcomes, strict=True):
         results_by_index[index] = build_result(submission.id, outcome)
     return [results_by_index[index] for index in range(len(items))]

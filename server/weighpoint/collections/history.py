@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from weighpoint.collections.models import Collection
 from weighpoint.collections.queries import SELECT_COLLECTIONS, fetch_collections
@@ -30,7 +30,7 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
 
 
 async def list_collections(
-    session: AsyncSession, agent_id: UUID, query: CollectionQuery
+    connection: AsyncConnection, agent_id: UUID, query: CollectionQuery
 ) -> CollectionPage:
     conditions = [Collection.agent_id == agent_id]
     if query.captured_from:
@@ -47,7 +47,7 @@ async def list_collections(
 
     # The extra row shows whether another page follows.
     collections = await fetch_collections(
-        session,
+        connection,
         SELECT_COLLECTIONS.where(*conditions)
         .order_by(Collection.captured_at.desc(), Collection.id.desc())
         .limit(query.limit + 1),

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any
 
 from sqlalchemy import Executable, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from weighpoint.collections.models import Collection
 from weighpoint.collections.schemas import StoredCollection
@@ -21,8 +21,8 @@ SELECT_COLLECTIONS = select(
 
 
 async def fetch_collections(
-    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
+    connection: AsyncConnection, statement: Executable, parameters: Mapping[str, Any] | None = None
 ) -> list[StoredCollection]:
     """Run a `statement` that is derived from SELECT_COLLECTIONS."""
-    rows = await session.execute(statement, parameters)
+    rows = await connection.execute(statement, parameters)
     return [StoredCollection.model_validate(row._asdict()) for row in rows]

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response, status
+from fastapi import APIRouter, Query, Request, Response, status
 
 from weighpoint.auth.dependencies import ApprovedCaller
 from weighpoint.auth.errors import APPROVED_CALLER_ERRORS
@@ -23,7 +23,7 @@ from weighpoint.collections.schemas import (
     StoredCollection,
     VoidRequest,
 )
-from weighpoint.dependencies import SessionDep
+from weighpoint.dependencies import begin_transaction, connect_for_reading
 from weighpoint.errors import ApiError, InvalidInputError, document_errors
 
 COMMON_ERRORS = (*APPROVED_CALLER_ERRORS, InvalidInputError)
@@ -46,10 +46,11 @@ router = APIRouter(prefix="/collections", tags=["collections"])
     },
 )
 async def create_collection(
-    session: SessionDep, caller: ApprovedCaller, body: CollectionInput, response: Response
+    request: Request, caller: ApprovedCaller, body: CollectionInput, response: Response
 ) -> StoredCollection:
     """Record a collection and award its points. Repeating an `id` returns the stored result."""
-    [outcome] = await awards.record_collections(session, caller, [body])
+    async with begin_transaction(request) as connection:
+        [outcome] = await awards.record_collections(connection, caller, [body])
     if isinstance(outcome, ApiError):
         raise outcome
     if outcome.is_replay:
@@ -59,10 +60,13 @@ async def create_collection(
 
 @router.post("/batch", responses=document_errors(*COMMON_ERRORS))
 async def create_collection_batch(
-    session: SessionDep, caller: ApprovedCaller, body: BatchRequest
+    request: Request, caller: ApprovedCaller, body: BatchRequest
 ) -> BatchResponse:
     """Record up to 50 collections by the rules of POST /collections, with one result for each."""
-    return BatchResponse(results=await batches.record_batch(session, caller, body.collections))
+    async with begin_transaction(request) as connection:
+        return BatchResponse(
+            results=await batches.record_batch(connection, caller, body.collections)
+        )
 
 
 @router.post(
@@ -70,15 +74,17 @@ async def create_collection_batch(
     responses=document_errors(*COMMON_ERRORS, VoidWindowExpiredError, CollectionNotFoundError),
 )
 async def void_collection(
-    session: SessionDep, caller: ApprovedCaller, collection_id: UUID, body: VoidRequest
+    request: Request, caller: ApprovedCaller, collection_id: UUID, body: VoidRequest
 ) -> StoredCollection:
     """Void one of the caller's collections. A repeat returns the stored result."""
-    return await voids.void_collection(session, caller.agent_id, collection_id, body)
+    async with begin_transaction(request) as connection:
+        return await voids.void_collection(connection, caller.agent_id, collection_id, body)
 
 
 @router.get("", responses=document_errors(*COMMON_ERRORS))
 async def list_collections(
-    session: SessionDep, caller: ApprovedCaller, query: Annotated[CollectionQuery, Query()]
+    request: Request, caller: ApprovedCaller, query: Annotated[CollectionQuery, Query()]
 ) -> CollectionPage:
     """List the caller's collections, newest `capturedAt` first."""
-    return await history.list_collections(session, caller.agent_id, query)
+    async with connect_for_reading(request) as connection:
+        return await history.list_collections(connection, caller.agent_id, query)

@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, insert, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from weighpoint.collections.errors import CollectionNotFoundError, VoidWindowExpiredError
 from weighpoint.collections.models import Collection
@@ -19,10 +19,10 @@ SELECT_OWN_COLLECTION = SELECT_COLLECTIONS.where(
 
 
 async def get_own_collection(
-    session: AsyncSession, agent_id: UUID, collection_id: UUID
+    connection: AsyncConnection, agent_id: UUID, collection_id: UUID
 ) -> StoredCollection:
     collections = await fetch_collections(
-        session, SELECT_OWN_COLLECTION, {"collection_id": collection_id, "agent_id": agent_id}
+        connection, SELECT_OWN_COLLECTION, {"collection_id": collection_id, "agent_id": agent_id}
     )
     if not collections:
         raise CollectionNotFoundError
@@ -30,10 +30,10 @@ async def get_own_collection(
 
 
 async def void_collection(
-    session: AsyncSession, agent_id: UUID, collection_id: UUID, request: VoidRequest
+    connection: AsyncConnection, agent_id: UUID, collection_id: UUID, request: VoidRequest
 ) -> StoredCollection:
     """Void a collection and reverse its award. A repeat returns the stored result."""
-    collection = await get_own_collection(session, agent_id, collection_id)
+    collection = await get_own_collection(connection, agent_id, collection_id)
     if collection.status == "voided":
         return collection
 
@@ -46,8 +46,8 @@ async def void_collection(
     ):
         raise VoidWindowExpiredError
 
-    await lock_recyclers(session, [collection.recycler_id])
-    voided_id = await session.scalar(
+    await lock_recyclers(connection, [collection.recycler_id])
+    voided_id = await connection.scalar(
         update(Collection)
         .where(Collection.id == collection_id, Collection.status == "synced")
         .values(
@@ -60,12 +60,12 @@ async def void_collection(
     )
     # Without a match, a concurrent request has voided the collection and reversed its award.
     if voided_id:
-        await reverse_award(session, collection)
-    return await get_own_collection(session, agent_id, collection_id)
+        await reverse_award(connection, collection)
+    return await get_own_collection(connection, agent_id, collection_id)
 
 
-async def reverse_award(session: AsyncSession, collection: StoredCollection) -> None:
-    await session.execute(
+async def reverse_award(connection: AsyncConnection, collection: StoredCollection) -> None:
+    await connection.execute(
         insert(LedgerEntry).values(
             recycler_id=collection.recycler_id,
             collection_id=collection.id,
@@ -76,7 +76,7 @@ async def reverse_award(session: AsyncSession, collection: StoredCollection) -> 
     last_visit_at = select(func.max(Collection.captured_at)).where(
         Collection.recycler_id == collection.recycler_id, Collection.status == "synced"
     )
-    await session.execute(
+    await connection.execute(
         update(Recycler)
         .where(Recycler.id == collection.recycler_id)
         .values(

@@ -8,6 +8,7 @@ from pydantic import ValidationError
 
 from weighpoint.auth.errors import UnauthorizedError
 from weighpoint.auth.sessions import Caller, authenticate
+from weighpoint.dependencies import connect_for_reading
 from weighpoint.error_handlers import is_database_unavailable
 from weighpoint.events.hub import AUTH_SESSION_ENDED, EventQueue
 from weighpoint.schemas import ApiModel, InputText
@@ -40,8 +41,8 @@ async def authenticate_socket(websocket: WebSocket) -> Caller:
     token = await receive_token(websocket)
     state = websocket.app.state
     try:
-        async with state.session_factory() as session:
-            return await authenticate(session, state.settings, token)
+        async with connect_for_reading(websocket) as connection:
+            return await authenticate(connection, state.settings, token)
     except UnauthorizedError as error:
         raise WebSocketException(UNAUTHORIZED_CLOSE_CODE) from error
     except Exception as error:

@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
 
 from weighpoint.rates.models import PointRate
@@ -31,9 +31,9 @@ SELECT_RATES = (
 )
 
 
-async def list_rates(session: AsyncSession, since: datetime | None = None) -> list[Rate]:
+async def list_rates(connection: AsyncConnection, since: datetime | None = None) -> list[Rate]:
     """Return the rates oldest first, without those that were already superseded at `since`."""
-    rows = await session.execute(SELECT_RATES, {"since": since})
+    rows = await connection.execute(SELECT_RATES, {"since": since})
     return [
         Rate(waste_type, effective_from, points_per_kg, {"A": a, "B": b, "C": c})
         for waste_type, effective_from, points_per_kg, a, b, c in rows

@@ -1,8 +1,8 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from weighpoint.auth.dependencies import ApprovedCaller
 from weighpoint.auth.errors import APPROVED_CALLER_ERRORS
-from weighpoint.dependencies import SessionDep
+from weighpoint.dependencies import connect_for_reading
 from weighpoint.errors import InvalidInputError, document_errors
 from weighpoint.recyclers import service
 from weighpoint.recyclers.errors import RecyclerNotFoundError
@@ -16,7 +16,8 @@ router = APIRouter(tags=["recyclers"])
     responses=document_errors(*APPROVED_CALLER_ERRORS, RecyclerNotFoundError, InvalidInputError),
 )
 async def get_recycler(
-    session: SessionDep, _caller: ApprovedCaller, recycler_id: RecyclerId
+    request: Request, _caller: ApprovedCaller, recycler_id: RecyclerId
 ) -> RecyclerProfile:
     """Look up a recycler, active or blocked."""
-    return await service.get_recycler(session, recycler_id)
+    async with connect_for_reading(request) as connection:
+        return await service.get_recycler(connection, recycler_id)

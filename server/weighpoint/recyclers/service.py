@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 from sqlalchemy import any_, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from weighpoint.recyclers.errors import RecyclerNotFoundError
 from weighpoint.recyclers.models import Recycler, RecyclerStatus
@@ -26,8 +26,8 @@ class LockedRecycler(NamedTuple):
     status: RecyclerStatus
 
 
-async def get_recycler(session: AsyncSession, recycler_id: str) -> RecyclerProfile:
-    result = await session.execute(SELECT_RECYCLER, {"recycler_id": recycler_id})
+async def get_recycler(connection: AsyncConnection, recycler_id: str) -> RecyclerProfile:
+    result = await connection.execute(SELECT_RECYCLER, {"recycler_id": recycler_id})
     row = result.first()
     if row is None:
         raise RecyclerNotFoundError
@@ -35,8 +35,8 @@ async def get_recycler(session: AsyncSession, recycler_id: str) -> RecyclerProfi
 
 
 async def lock_recyclers(
-    session: AsyncSession, recycler_ids: Iterable[str]
+    connection: AsyncConnection, recycler_ids: Iterable[str]
 ) -> dict[str, LockedRecycler]:
     """Lock the recyclers that exist FOR NO KEY UPDATE, which serializes their awards and voids."""
-    rows = await session.execute(LOCK_RECYCLERS, {"recycler_ids": list(recycler_ids)})
+    rows = await connection.execute(LOCK_RECYCLERS, {"recycler_ids": list(recycler_ids)})
     return {recycler_id: LockedRecycler(initial, status) for recycler_id, initial, status in rows}
