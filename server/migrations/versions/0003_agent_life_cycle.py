@@ -5,7 +5,7 @@ from alembic import op
 revision = "0003"
 down_revision = "0002"
 
-TABLES = (
+SCHEMA = (
     """
     CREATE TABLE kyc_attempts (
         id uuid PRIMARY KEY,
@@ -38,6 +38,11 @@ TABLES = (
     CREATE UNIQUE INDEX agent_must_have_at_most_one_open_deletion_request
     ON deletion_requests (agent_id) WHERE state = 'open'
     """,
+    """
+    CREATE TRIGGER refuse_deletion BEFORE DELETE ON deletion_requests
+    FOR EACH ROW WHEN (OLD.provider_session_ids <> '{}')
+    EXECUTE FUNCTION refuse_change('the provider has yet to erase provider_session_ids.')
+    """,
     "CREATE TABLE suspended_subjects (subject_hash text PRIMARY KEY)",
     """
     CREATE TABLE mail_outbox (
@@ -61,7 +66,7 @@ BEGIN
 END $$
 """
 
-TRIGGERS = (
+EVENT_TRIGGERS = (
     # GET /me writes kyc_checked_at, so an event for that column would cause a refetch loop.
     """
     CREATE TRIGGER publish_changes AFTER UPDATE ON agents
@@ -84,5 +89,5 @@ TRIGGERS = (
 
 
 def upgrade() -> None:
-    for statement in (*TABLES, PUBLISH_EVENT, *TRIGGERS):
+    for statement in (*SCHEMA, PUBLISH_EVENT, *EVENT_TRIGGERS):
         op.execute(statement)

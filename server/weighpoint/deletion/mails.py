@@ -1,4 +1,4 @@
-"""Mails to the administrator. They identify a request by its ID and hold no personal field."""
+"""Mails to the administrator. They hold IDs and dates, and no personal field."""
 
 from datetime import UTC
 
@@ -12,7 +12,7 @@ def build_request_mail(request: DeletionRequest) -> OutboxMail:
         body=(
             f"Deletion request {request.id} is open. The agent's personal data will be erased "
             f"automatically on {request.due_at.astimezone(UTC):%Y-%m-%d at %H:%M} UTC.\n\n"
-            f"For details, run: SELECT * FROM open_deletion_requests WHERE id = '{request.id}';\n"
+            f"Agent ID: {request.agent_id}\n"
         ),
     )
 

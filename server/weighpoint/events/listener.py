@@ -55,7 +55,8 @@ async def listen_forever(database_url: str, engine: AsyncEngine, hub: EventHub) 
                 if is_recovering:
                     logger.info("event_listener_reconnected")
                     # Pooled connections have probably dropped too, and would fail the refetches.
-                    await engine.dispose()
+                    # Closing them gracefully would wait for a timeout on each.
+                    await engine.dispose(close=False)
                     is_recovering = False
                 hub.publish_all_changes()
                 await wait_until_dropped(connection)
