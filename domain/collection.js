@@ -56,9 +56,13 @@ export function createQueuedCollection({ draft, evaluation, position, capturedAt
   };
 }
 
+/** Whether the collection counts towards totals: it is neither voided nor rejected. */
+export function isCounted({ status }) {
+  return status === 'queued' || status === 'synced';
+}
+
 export function canVoid(collection, now) {
-  const isCounted = collection.status === 'queued' || collection.status === 'synced';
-  return isCounted && now < collection.voidableUntil;
+  return isCounted(collection) && now < collection.voidableUntil;
 }
 
 /** Returns the reason as the server accepts it, or null if it is empty or too long. */

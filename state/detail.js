@@ -18,7 +18,9 @@ export function createDetailStore({ services, activeAccount, lookup, draft, sync
     if (!account) return { errorCode: 'unauthorized' };
     const now = services.clock.getTime();
     const result = await catchErrorCode(() => submitVoid(account, { id, reasonText, now }));
-    sync.uploadDueRows();
+    // A failed request may still have voided the collection; only a download can tell.
+    if (result.errorCode) sync.syncIfActive();
+    else sync.uploadDueRows();
     return result;
   }
 

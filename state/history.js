@@ -32,7 +32,8 @@ export function createHistoryStore({ services, activeAccount, sync }) {
   return {
     state$,
 
-    subscribe: () => watchCollections({ services, activeAccount }, reloadList),
+    subscribe: () =>
+      watchCollections({ services, activeAccount }, reloadList, [services.connectivity.changed]),
 
     async setFilter(changes) {
       replaceList({ ...state$.peek().filter, ...changes });
@@ -43,11 +44,12 @@ export function createHistoryStore({ services, activeAccount, sync }) {
       await list?.loadMore();
     },
 
+    /** Syncs and retries any missing page. Resolves with the `{ errorCode? }` of the sync. */
     async refresh() {
       updateState(state$, { isRefreshing: true });
-      const [{ errorCode }] = await Promise.all([sync.syncNow(), reloadList()]);
+      const [result] = await Promise.all([sync.syncNow(), reloadList()]);
       updateState(state$, { isRefreshing: false });
-      if (errorCode && list) updateState(state$, { downloadErrorCode: errorCode });
+      return result;
     },
 
     getExportCollections: async () => list?.getExportCollections() ?? { errorCode: 'unauthorized' },

@@ -73,6 +73,7 @@ export function createSyncStore({ services, activeAccount, session, rates }) {
   return {
     state$,
     getCurrentTime: clock.getTime,
+    syncIfActive,
     uploadDueRows: () => syncService?.uploadDueRows(),
     holdUploads: (promise) => syncService?.holdUploads(promise),
     forceUpload: () => syncService?.forceUpload(),

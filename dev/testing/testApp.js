@@ -84,6 +84,21 @@ export async function startTestApp({ agentFields, startTime = START_TIME } = {})
       return collections;
     },
 
+    /** Stores a collection for the default agent on the server only. */
+    addServerCollection: (fields) =>
+      server.addCollection({
+        agentId: app.agent.id,
+        recyclerId: server.addRecycler().id,
+        ...fields,
+      }),
+
+    /** Stores `count` collections on the server, `intervalMs` apart and before the current time. */
+    addServerHistory({ count, intervalMs }) {
+      for (let index = 1; index <= count; index += 1) {
+        app.addServerCollection({ capturedAt: Date.now() - index * intervalMs });
+      }
+    },
+
     /** Resolves with the collection as the Detail screen would show it, or null. */
     getCollection: (id) =>
       new Promise((resolve) => {

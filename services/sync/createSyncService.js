@@ -25,19 +25,25 @@ export function createSyncService({
   const download = { isRunning: false, errorCode: null };
   let { lastSyncedAt } = account.initialState;
 
+  const isSyncing = () => upload.progress !== null || download.isRunning;
+  const getErrorCode = () => upload.errorCode ?? download.errorCode;
+
   function publishStatus() {
     if (signal.aborted) return;
     onStatusChange({
-      isSyncing: upload.progress !== null || download.isRunning,
+      isSyncing: isSyncing(),
       progress: upload.progress?.totalCount > 1 ? upload.progress : null,
       lastSyncedAt,
-      errorCode: upload.errorCode ?? download.errorCode,
+      errorCode: getErrorCode(),
     });
   }
 
-  function recordSuccess() {
-    lastSyncedAt = clock.getTime();
-    catchErrorCode(() => account.settings.setValue('lastSyncedAt', lastSyncedAt));
+  function finishRun() {
+    if (!isSyncing() && !getErrorCode()) {
+      lastSyncedAt = clock.getTime();
+      catchErrorCode(() => account.settings.setValue('lastSyncedAt', lastSyncedAt));
+    }
+    publishStatus();
   }
 
   const uploader = createUploader({
@@ -49,8 +55,7 @@ export function createSyncService({
     },
     onFinish({ errorCode = null }) {
       Object.assign(upload, { progress: null, errorCode });
-      if (!errorCode) recordSuccess();
-      publishStatus();
+      finishRun();
     },
   });
 
@@ -70,8 +75,7 @@ export function createSyncService({
     },
     onFinish({ errorCode = null }) {
       Object.assign(download, { isRunning: false, errorCode });
-      if (!errorCode && !upload.errorCode) recordSuccess();
-      publishStatus();
+      finishRun();
     },
   });
 
