@@ -11,6 +11,8 @@ const DATE_LOCALES = { en: enUS, ar };
 // Western digits in every language: they match the display of the agent's scale.
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
 const COORDINATE_DECIMAL_COUNT = 5;
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 export function formatNumber(value) {
   return NUMBER_FORMAT.format(value);
@@ -42,6 +44,11 @@ export function formatDayAndTime(time, now) {
   return `${formatDay(time, now)} ${formatTime(time)}`;
 }
 
+/** Returns the time of day, preceded by the date unless `time` is on the day of `now`. */
+export function formatRecentTime(time, now) {
+  return formatDate(time, differenceInCalendarDays(now, time) === 0 ? 'HH:mm' : 'd MMM HH:mm');
+}
+
 /** Keeps `text` in left-to-right order inside right-to-left text. */
 export function isolateLeftToRight(text) {
   return t('common.leftToRight', { text });
@@ -51,8 +58,15 @@ export function formatMaskedId(recyclerId) {
   return isolateLeftToRight(`•••• ${getIdSuffix(recyclerId)}`);
 }
 
+/** Without the marks, a right-to-left initial would reorder the ID suffix that follows it. */
+function formatInitial(initial) {
+  return RIGHT_TO_LEFT_LETTER.test(initial)
+    ? `${LEFT_TO_RIGHT_MARK}${initial}${LEFT_TO_RIGHT_MARK}`
+    : initial;
+}
+
 export function formatMaskedRecycler({ recyclerId, recyclerInitial }) {
-  const prefix = recyclerInitial ? `${recyclerInitial}. ` : '';
+  const prefix = recyclerInitial ? `${formatInitial(recyclerInitial)}. ` : '';
   return isolateLeftToRight(`${prefix}•••• ${getIdSuffix(recyclerId)}`);
 }
 

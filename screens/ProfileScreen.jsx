@@ -7,12 +7,12 @@ import { SyncPanel } from '../components/profile/SyncPanel';
 import { useAccountSheets } from '../components/profile/useAccountSheets';
 import { AppText, ListPanel, ListRow, ScreenLayout } from '../components/ui';
 import { useAgent } from '../hooks/useAgent';
-import { useStores } from '../hooks/useStores';
+import { usePrivacyPage } from '../hooks/usePrivacyPage';
 import { LANGUAGES } from '../localization/translator';
 
 export function ProfileScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
-  const { session } = useStores();
+  const { t } = useTranslation();
+  const openPrivacyPage = usePrivacyPage();
   const agent = useAgent();
   const account = useAccountSheets(agent);
   return (
@@ -37,11 +37,7 @@ export function ProfileScreen({ navigation }) {
         />
       </ListPanel>
       <ListPanel>
-        <ListRow
-          icon="shield-lock-outline"
-          title={t('common.privacy')}
-          onPress={() => session.openPrivacyPage(i18n.language)}
-        />
+        <ListRow icon="shield-lock-outline" title={t('common.privacy')} onPress={openPrivacyPage} />
         <ListRow
           isDestructive
           icon="delete-outline"

@@ -6,8 +6,8 @@ import { DraftRecoverySheet } from '../components/scan/DraftRecoverySheet';
 import { Scanner } from '../components/scan/Scanner';
 import { TypedCodeSheet } from '../components/scan/TypedCodeSheet';
 import { useAppearance } from '../hooks/useAppearance';
-import { useIsForeground } from '../hooks/useIsForeground';
 import { useHasDraft } from '../hooks/useDraft';
+import { useIsForeground } from '../hooks/useIsForeground';
 import { useStores } from '../hooks/useStores';
 import { layout } from '../styles/layout';
 

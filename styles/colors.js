@@ -17,6 +17,7 @@ const FIXED_COLORS = {
 export const LIGHT_COLORS = {
   ...FIXED_COLORS,
   page: '#F0FDF4',
+  clearPage: '#F0FDF400',
   card: '#FFFFFF',
   divider: '#E2E8F0',
   chip: '#F1F5F9',
@@ -45,6 +46,7 @@ export const LIGHT_COLORS = {
 export const DARK_COLORS = {
   ...FIXED_COLORS,
   page: '#1E1E1E',
+  clearPage: '#1E1E1E00',
   card: '#2D2D2D',
   divider: '#424242',
   chip: '#3A3A3A',

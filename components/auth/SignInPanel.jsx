@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyleHook } from '../../hooks/useAppearance';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { usePrivacyPage } from '../../hooks/usePrivacyPage';
 import { useStoreState, useStores } from '../../hooks/useStores';
 import { RADII, SPACING } from '../../styles/tokens';
 import { ActionButton, ErrorCallout, ListRow } from '../ui';
@@ -10,7 +11,8 @@ import { ActionButton, ErrorCallout, ListRow } from '../ui';
 const FEATURE_ICONS = { scan: 'qrcode-scan', weigh: 'scale', award: 'cloud-check-outline' };
 
 export function SignInPanel() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const openPrivacyPage = usePrivacyPage();
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const { session } = useStores();
@@ -34,11 +36,7 @@ export function SignInPanel() {
         isBusy={status === 'signingIn'}
         onPress={session.signIn}
       />
-      <ActionButton
-        variant="text"
-        label={t('common.privacy')}
-        onPress={() => session.openPrivacyPage(i18n.language)}
-      />
+      <ActionButton variant="text" label={t('common.privacy')} onPress={openPrivacyPage} />
     </View>
   );
 }

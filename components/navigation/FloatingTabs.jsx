@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { createStyleHook } from '../../hooks/useAppearance';
+import { createStyleHook, useAppearance } from '../../hooks/useAppearance';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useStoreField } from '../../hooks/useStores';
 import { layout } from '../../styles/layout';
@@ -18,7 +19,9 @@ const TAB_ICONS = {
 
 export function FloatingTabs({ state, navigation }) {
   const styles = useStyles();
+  const { colors } = useAppearance();
   const bottom = useBottomInset();
+  const isOverCamera = state.routes[state.index].name === 'Collect';
   const unseenRejectionCount = useStoreField('sync', 'unseenRejectionCount');
 
   function selectTab(route) {
@@ -27,17 +30,26 @@ export function FloatingTabs({ state, navigation }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name}
-          isSelected={index === state.index}
-          rejectionCount={route.name === 'History' ? unseenRejectionCount : 0}
-          onPress={() => selectTab(route)}
+    <>
+      {!isOverCamera && (
+        <LinearGradient
+          colors={[colors.clearPage, colors.page]}
+          locations={[0, 0.4]}
+          style={[styles.fade, { height: bottom + SIZES.tabBar + SPACING.md }]}
         />
-      ))}
-    </View>
+      )}
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name}
+            isSelected={index === state.index}
+            rejectionCount={route.name === 'History' ? unseenRejectionCount : 0}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -78,6 +90,8 @@ function TabButton({ name, isSelected, rejectionCount, onPress }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  // Fades out the content that scrolls behind the bar.
+  fade: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     start: SPACING.md,

@@ -5,7 +5,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useStoreState, useStores } from '../../hooks/useStores';
-import { formatDayAndTime, formatError, joinParts } from '../../localization/format';
+import { formatRecentTime, formatError, joinParts } from '../../localization/format';
 import { layout } from '../../styles/layout';
 import { SPACING } from '../../styles/tokens';
 import { ActionButton, AppText, IconDisc, Panel } from '../ui';
@@ -38,7 +38,7 @@ export function SyncPanel() {
           </AppText>
           <AppText variant="small" color="muted">
             {lastSyncedAt
-              ? t('sync.lastSynced', { time: formatDayAndTime(lastSyncedAt, now) })
+              ? t('sync.lastSynced', { time: formatRecentTime(lastSyncedAt, now) })
               : t('sync.neverSynced')}
           </AppText>
         </View>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useCollection } from '../../hooks/useCollection';
+import { useEntranceStyle } from '../../hooks/useEntranceStyle';
 import {
   formatMaskedRecycler,
   formatPointsChange,
@@ -27,8 +27,7 @@ function BannerContent({ collection, recyclerName }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const navigation = useNavigation();
-  const offset = useSharedValue(-SPACING.xl);
-  const springStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const entranceStyle = useEntranceStyle({ startOffset: -SPACING.xl, dampingRatio: 0.6 });
 
   const isAwarded = collection.status === 'synced';
   const { tone, icon } = STATUS_STYLES[collection.status];
@@ -44,19 +43,20 @@ function BannerContent({ collection, recyclerName }) {
     );
 
   useAnnouncement(`${title}. ${detail}`);
-  useEffect(() => {
-    offset.set(withSpring(0, { duration: 350, dampingRatio: 0.6 }));
-  }, [offset]);
 
   return (
-    <Animated.View style={springStyle}>
+    <Animated.View style={entranceStyle}>
       <Touchable
         onPress={() => navigation.navigate('Collection', { collectionId: collection.id })}
         style={[layout.row, styles.banner, { backgroundColor }]}
       >
-        <Icon name={isAwarded ? 'check-circle' : icon} size={34} {...contentColor} />
+        <Icon name={isAwarded ? 'check-circle' : icon} size={30} {...contentColor} />
         <View style={layout.fill}>
-          <AppText isFixed variant="subtitle" {...contentColor}>
+          <AppText
+            isFixed
+            variant={collection.status === 'queued' ? 'bodyStrong' : 'subtitle'}
+            {...contentColor}
+          >
             {title}
           </AppText>
           <AppText isFixed variant="small" numberOfLines={2} {...contentColor}>
@@ -72,5 +72,5 @@ function BannerContent({ collection, recyclerName }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: SPACING.sm, paddingEnd: SPACING.md, borderRadius: RADII.card },
+  banner: { gap: SPACING.xs, padding: SPACING.sm, borderRadius: RADII.card },
 });

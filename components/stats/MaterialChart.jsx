@@ -72,6 +72,9 @@ export function MaterialChart({ kgByWasteType }) {
         yDomain={[0, maxKg * AXIS_HEADROOM]}
         labelStrategy="show"
         showYAxisLabels={false}
+        // Hidden labels still reserve their width unless they are empty.
+        formatYLabel={() => ''}
+        barWidthRatio={0.85}
         showHorizontalGridLines={false}
         renderBar={renderBar}
       />

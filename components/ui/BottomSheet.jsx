@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook, useAppearance } from '../../hooks/useAppearance';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useEntranceStyle } from '../../hooks/useEntranceStyle';
 import { layout } from '../../styles/layout';
 import { RADII, SPACING } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -20,6 +22,7 @@ export function BottomSheet({ title, onClose, hasUnsavedText = false, children }
   const { direction } = useAppearance();
   const paddingTop = useSafeAreaInsets().top + SPACING.xs;
   const paddingBottom = useBottomInset();
+  const entranceStyle = useEntranceStyle({ startOffset: 120, dampingRatio: 1 });
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { direction, paddingTop }]}>
@@ -31,7 +34,7 @@ export function BottomSheet({ title, onClose, hasUnsavedText = false, children }
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <View onAccessibilityEscape={onClose} style={styles.sheet}>
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, entranceStyle]}>
           <View style={[layout.row, styles.titleRow]}>
             <AppText isFixed role="heading" variant="title" style={layout.fill}>
               {title}
@@ -44,7 +47,7 @@ export function BottomSheet({ title, onClose, hasUnsavedText = false, children }
           >
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,6 +1,5 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-
 import { useAppearance } from '../../hooks/useAppearance';
+import { IconSet } from '../../styles/icons';
 
 const DIRECTIONAL_ICONS = new Set(['arrow-right', 'chevron-left', 'chevron-right', 'logout']);
 const MIRRORED = { transform: [{ scaleX: -1 }] };
@@ -9,7 +8,7 @@ const MIRRORED = { transform: [{ scaleX: -1 }] };
 export function Icon({ name, size = 22, color = 'text', tone }) {
   const { colors, direction } = useAppearance();
   return (
-    <MaterialCommunityIcons
+    <IconSet
       aria-hidden
       name={name}
       size={size}
