@@ -6,9 +6,9 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 // Days follow the phone's time zone, and weeks start on Monday.
 
 export const DATE_PRESETS = ['all', 'today', 'yesterday', 'thisWeek', 'lastWeek', 'last30Days'];
-export const STATS_WEEK_COUNT = 8;
+const STATS_WEEK_COUNT = 8;
 
-/** Returns the start of the day `dayOffset` days after the day of `time`. It is not always 00:00. */
+/** Returns the start of the day `dayOffset` days after that of `time`; not always 00:00. */
 export function getDayStart(time, dayOffset = 0) {
   return startOfDay(addDays(startOfDay(time), dayOffset)).getTime();
 }

@@ -28,3 +28,17 @@ export async function catchErrorCode(task) {
     throw error;
   }
 }
+
+/** Resolves with `{}` when `browserPromise` resolves, or with `{ errorCode }` when it rejects. */
+export function catchBrowserError(browserPromise) {
+  return browserPromise.then(
+    () => ({}),
+    () => ({ errorCode: 'browser_unavailable' }),
+  );
+}
+
+/** Waits for every result, and resolves with the first that has an `errorCode`, or with `{}`. */
+export async function combineResults(resultPromises) {
+  const results = await Promise.all(resultPromises);
+  return results.find((result) => result.errorCode) ?? {};
+}

@@ -149,6 +149,20 @@ describe('the list', () => {
   });
 });
 
+test('an export does not download again what the first download has stored', async () => {
+  app.addServerHistory({ count: 700, intervalMs: 3 * HOUR_MS });
+  app.server.setDelay(100);
+  app.stores.history.subscribe();
+  app.signIn();
+  await advanceTime(MINUTE_MS);
+  app.server.setDelay(0);
+  const previousCount = app.server.getRequests('GET /collections').length;
+
+  await app.stores.history.getExportCollections();
+
+  expect(app.server.getRequests('GET /collections')).toHaveLength(previousCount + 1);
+});
+
 describe('filters', () => {
   test('one day includes 23:59 and excludes the next 00:00', async () => {
     const midnight = getDayStart(START_TIME);

@@ -3,7 +3,7 @@ import { batch, observable } from '@legendapp/state';
 import { openAccount } from '../services/account/openAccount';
 import { runLogin } from '../services/account/runLogin';
 import { coalesceCalls } from '../services/concurrency';
-import { catchErrorCode } from '../services/errors';
+import { catchBrowserError, catchErrorCode } from '../services/errors';
 import { updateState } from './updateState';
 
 export function createSessionStore({ services, activeAccount, uploadQueue }) {
@@ -22,6 +22,7 @@ export function createSessionStore({ services, activeAccount, uploadQueue }) {
     });
   }
 
+  /** Leaves the stored session in place. */
   function closeSession(errorCode = null) {
     batch(() => {
       activeAccount.set(null);
@@ -29,6 +30,7 @@ export function createSessionStore({ services, activeAccount, uploadQueue }) {
     });
   }
 
+  /** Closes the session and deletes what the phone stores of it. */
   async function endSession(errorCode) {
     closeSession(errorCode);
     const result = await catchErrorCode(sessionStorage.deleteSession);
@@ -91,9 +93,6 @@ export function createSessionStore({ services, activeAccount, uploadQueue }) {
       }),
 
     openPrivacyPage: (language) =>
-      device.browser.openPage(`${apiUrl}/privacy?language=${language}`).then(
-        () => ({}),
-        () => ({ errorCode: 'browser_unavailable' }),
-      ),
+      catchBrowserError(device.browser.openPage(`${apiUrl}/privacy?language=${language}`)),
   };
 }

@@ -2,7 +2,7 @@ import { observable } from '@legendapp/state';
 
 import { canRecord } from '../domain/agent';
 import { coalesceCalls } from '../services/concurrency';
-import { catchErrorCode } from '../services/errors';
+import { catchErrorCode, combineResults } from '../services/errors';
 import { isOffsetExcessive } from '../services/sync/clock';
 import { createSyncService } from '../services/sync/createSyncService';
 import { updateState } from './updateState';
@@ -24,10 +24,8 @@ export function createSyncStore({ services, activeAccount, session, rates }) {
 
   const canAgentRecord = () => canRecord(session.state$.peek().agent);
 
-  async function refreshProfileAndRates() {
-    const results = await Promise.all([session.refreshAgent(), rates.refreshRates()]);
-    return results.find((result) => result.errorCode) ?? {};
-  }
+  const refreshProfileAndRates = () =>
+    combineResults([session.refreshAgent(), rates.refreshRates()]);
 
   const reloadCounts = coalesceCalls(() =>
     catchErrorCode(async () => {
@@ -82,7 +80,7 @@ export function createSyncStore({ services, activeAccount, session, rates }) {
       if (!syncService) return { errorCode: 'unauthorized' };
       const wasReportedOffline = !connectivity.isOnline$.peek();
       const result = await syncService.syncAll();
-      // The platform's state is stuck; without this, new collections would not upload by themselves.
+      // The reported state is stuck at offline, which would block every automatic upload.
       if (wasReportedOffline && !result.errorCode) connectivity.isOnline$.set(true);
       await reloadCounts();
       return result;

@@ -1,6 +1,6 @@
 import { observable } from '@legendapp/state';
 
-import { catchErrorCode } from '../services/errors';
+import { catchBrowserError, catchErrorCode } from '../services/errors';
 import { updateState } from './updateState';
 
 /** Just under 10 s, so that a decision is on screen within 10 s including the response time. */
@@ -37,23 +37,20 @@ export function createVerificationStore({ services, activeAccount, session }) {
 
   async function openProviderPage({ api }) {
     const { url } = await api.agent.createKycSession(browser.returnUrl);
-    return browser.openAuthSession(url).then(
-      () => ({}),
-      () => ({ errorCode: 'browser_unavailable' }),
-    );
+    return catchBrowserError(browser.openAuthSession(url));
   }
 
-  /** Sets `flag` while `task` runs, then reloads the agent and restarts polling. */
-  async function runAndCheckStatus(flag, task) {
+  /** Runs `task`, reloads the agent and restarts polling. `busyField` is true meanwhile. */
+  async function runAndCheckStatus(busyField, task) {
     const account = activeAccount.get();
-    if (!account || state$.peek()[flag]) return;
-    updateState(state$, { [flag]: true, errorCode: null });
+    if (!account || state$.peek()[busyField]) return;
+    updateState(state$, { [busyField]: true, errorCode: null });
     const taskResult = await catchErrorCode(() => task?.(account));
     // Also after a refusal, which means that the cached status or attempt count is out of date.
     const refreshResult = await session.refreshAgent();
     if (account.signal.aborted) return;
     const errorCode = taskResult.errorCode ?? refreshResult.errorCode ?? null;
-    updateState(state$, { [flag]: false, errorCode });
+    updateState(state$, { [busyField]: false, errorCode });
     restartPolling();
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createSqlJsDatabase } from './sqlJsDatabase';
 
-export const RETURN_URL = 'weighpoint://return';
+const RETURN_URL = 'weighpoint://return';
 export const DEFAULT_POSITION = { lat: 30.0444, lng: 31.2357, accuracyM: 8 };
 
 /** A boolean with listeners, which `set` notifies even if the value is unchanged. */
@@ -89,12 +89,15 @@ export function createFakeDevice({ database = createSqlJsDatabase() } = {}) {
         secureStoreError = error;
       },
 
-      /** `handler(url)` plays the login or verification page: it returns the redirect URL, or null. */
+      /** `handler(url)` returns the redirect URL of the login or verification page, or null. */
       setLoginHandler(handler) {
         loginHandler = handler;
       },
 
-      /** `permission` is a boolean. `position` is a position, a promise of one, an Error or 'hang'. */
+      /**
+       * `permission` is a boolean and `position` is `{ lat, lng, accuracyM }`; either can be a
+       * promise. `position` can also be an Error or 'hang'.
+       */
       setLocation(changes) {
         locationState = { ...locationState, ...changes };
       },

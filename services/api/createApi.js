@@ -14,7 +14,7 @@ import { createRecyclersApi } from './recyclers';
  * @param {AbortSignal} [options.signal] Cancels every current and later request.
  * @param {() => string | null} [options.getToken] Supplies the bearer token of each request.
  * @param {() => void} [options.onUnauthorized] Called when the API refuses the token.
- * @param {() => void} [options.onAgentRefused] Called when the agent turns out to be unable to record.
+ * @param {() => void} [options.onAgentRefused] Called on one of AGENT_REFUSAL_CODES.
  * @param {(sample: { serverTime: number, sentAt: number, receivedAt: number }) => void}
  *   [options.onServerTime] Called with the Date header of each API response.
  */

@@ -1,3 +1,4 @@
+import { IN_JSON_LIST_SQL } from './jsonList';
 import { ACCOUNT_SETTING_KEYS } from './settings';
 
 /**
@@ -6,13 +7,12 @@ import { ACCOUNT_SETTING_KEYS } from './settings';
  */
 export function deleteAccountData(database) {
   return database.runTransaction(async (connection) => {
+    await connection.runAsync(`DELETE FROM settings WHERE key ${IN_JSON_LIST_SQL}`, [
+      JSON.stringify(ACCOUNT_SETTING_KEYS),
+    ]);
     await connection.runAsync(
-      'DELETE FROM settings WHERE key IN (SELECT value FROM json_each(?))',
-      [JSON.stringify(ACCOUNT_SETTING_KEYS)],
-    );
-    await connection.runAsync(
-      'DELETE FROM collections WHERE rejectCode IS NULL AND id NOT IN (SELECT collectionId FROM queue)',
-      [],
+      `DELETE FROM collections
+       WHERE rejectCode IS NULL AND id NOT IN (SELECT collectionId FROM queue)`,
     );
   });
 }

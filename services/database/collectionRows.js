@@ -24,6 +24,7 @@ export const SELECT_COLLECTIONS_SQL = `
   FROM collections`;
 
 // All rows travel as one JSON parameter, so a batch costs one call into native code.
+// SQLite needs the WHERE clause to tell ON CONFLICT from a join condition.
 // A void is final: neither a stale page nor the upload that precedes a pending void reverts it.
 const UPSERT_COLLECTIONS_SQL = `
   INSERT INTO collections (agentId, ${INSERTED_COLUMNS.join(', ')})

@@ -5,6 +5,7 @@ import {
   SELECT_COLLECTIONS_SQL,
   upsertCollections,
 } from './collectionRows';
+import { IN_JSON_LIST_SQL, toIdList } from './jsonList';
 
 const IS_COUNTED_SQL = "status IN ('queued', 'synced')";
 
@@ -92,8 +93,8 @@ export function createCollectionQueries(database, agentId, onChange) {
       if (collections.length === 0) return;
       await database.runTransaction(async (connection) => {
         const queuedRows = await connection.getAllAsync(
-          'SELECT collectionId FROM queue WHERE collectionId IN (SELECT value FROM json_each(?))',
-          [JSON.stringify(collections.map(({ id }) => id))],
+          `SELECT collectionId FROM queue WHERE collectionId ${IN_JSON_LIST_SQL}`,
+          [toIdList(collections)],
         );
         const queuedIds = new Set(queuedRows.map((row) => row.collectionId));
         const unqueuedCollections = collections.filter(({ id }) => !queuedIds.has(id));

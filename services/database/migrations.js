@@ -32,6 +32,7 @@ export const MIGRATIONS = [
     voidReason TEXT,
     voidRefusalCode TEXT
   );
+  -- History pages through one of the first five indexes; totals read only collections_totals.
   CREATE INDEX collections_all ON collections (agentId, capturedAt, id);
   CREATE INDEX collections_plastic ON collections (agentId, capturedAt, id) WHERE plasticKg > 0;
   CREATE INDEX collections_paper ON collections (agentId, capturedAt, id) WHERE paperKg > 0;

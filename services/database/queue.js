@@ -1,11 +1,9 @@
 import { toCollectionInput } from '../api/collectionMapping';
 import { upsertCollections } from './collectionRows';
 import { DELETE_DRAFT_SQL } from './drafts';
+import { IN_JSON_LIST_SQL, toIdList } from './jsonList';
 
 const DELETE_QUEUE_ROW_SQL = 'DELETE FROM queue WHERE collectionId = ?';
-const IN_JSON_LIST_SQL = 'IN (SELECT value FROM json_each(?))';
-
-const toIdList = (items) => JSON.stringify(items.map(({ id }) => id));
 
 /**
  * The changes of state of one agent's queued collections. Each is one transaction, after which

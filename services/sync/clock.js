@@ -10,8 +10,9 @@ export function isOffsetExcessive(offsetMs) {
 }
 
 /**
- * The server read its clock between `sentAt` and `receivedAt`, which bounds the offset. Within those
- * bounds the offset does not change, so neither latency nor a suspended app disturbs it.
+ * The server read its clock between `sentAt` and `receivedAt`, which bounds the offset. An offset
+ * within those bounds is kept, so neither latency nor a suspended app changes it. Otherwise the
+ * result is the value within them that is nearest to 0.
  */
 function estimateOffset(currentOffsetMs, { serverTime, sentAt, receivedAt }) {
   const minOffsetMs = serverTime - receivedAt;

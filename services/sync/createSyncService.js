@@ -1,9 +1,9 @@
-import { catchErrorCode } from '../errors';
+import { catchErrorCode, combineResults } from '../errors';
 import { createDownloader } from './createDownloader';
 import { createUploader } from './createUploader';
 
 /**
- * Keeps one account and the server in step. Uploads and downloads run independently, so a long
+ * Synchronizes one account with the server. Uploads and downloads run independently, so a long
  * history download never delays a new collection.
  *
  * @param {object} options
@@ -93,8 +93,7 @@ export function createSyncService({
       const downloadPromise = runDownload();
       // The downloaded profile may show that the agent has been approved or reinstated.
       if (!canRecord()) await downloadPromise;
-      const results = await Promise.all([forceUpload(), downloadPromise]);
-      return results.find((result) => result.errorCode) ?? {};
+      return combineResults([forceUpload(), downloadPromise]);
     },
   };
 }

@@ -6,7 +6,7 @@ const PAGE_SIZE = 200;
 /** Covers server transactions that committed later than the `updatedAt` they wrote. */
 const CHANGE_OVERLAP_MS = 5 * 60 * 1000;
 
-// Finite stand-ins for an open end of a range, because the coverage is stored as JSON.
+// The open ends of a range. JSON cannot store Infinity.
 const MIN_TIME = Number.MIN_SAFE_INTEGER;
 const MAX_TIME = Number.MAX_SAFE_INTEGER;
 
@@ -49,22 +49,31 @@ export async function openHistoryDownload({ api, collections, settings, clock })
     const from = filter.from ?? MIN_TIME;
     const to = filter.to ?? MAX_TIME;
     let filterCompleteFrom = to;
-    let nextQuery = null;
+    let cursorQuery = null;
 
     const getCompleteFrom = () => Math.min(filterCompleteFrom, coverage.completeFrom);
 
+    /** Whether every match captured from `time` on is on the phone; null means every match. */
+    const isCompleteFrom = (time) => getCompleteFrom() <= Math.max(time ?? MIN_TIME, from);
+
+    function getNextQuery() {
+      // Another pager may have extended the coverage past this pager's cursor.
+      if (cursorQuery && filterCompleteFrom <= coverage.completeFrom) return cursorQuery;
+      return {
+        from: toQueryTime(from),
+        to: toQueryTime(getCompleteFrom()),
+        type: filter.wasteType,
+      };
+    }
+
     return {
-      /** Whether every match captured from `time` on is on the phone. Null stands for all matches. */
-      isCompleteFrom: (time) => getCompleteFrom() <= Math.max(time ?? MIN_TIME, from),
+      isCompleteFrom,
 
       downloadNextPage: coalesceCalls(async () => {
-        const query = nextQuery ?? {
-          from: toQueryTime(from),
-          to: toQueryTime(getCompleteFrom()),
-          type: filter.wasteType,
-        };
+        if (isCompleteFrom(null)) return;
+        const query = getNextQuery();
         const { items, nextCursor, receivedAt } = await downloadPage(query);
-        nextQuery = { ...query, cursor: nextCursor };
+        cursorQuery = { ...query, cursor: nextCursor };
         // The next page can hold more collections from the millisecond of the last item.
         filterCompleteFrom = nextCursor ? items[items.length - 1].capturedAt + 1 : from;
 
