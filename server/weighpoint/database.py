@@ -33,8 +33,11 @@ class Base(DeclarativeBase):
 
 
 def create_engine(
-    settings: DatabaseSettings, statement_timeout_seconds: float = STATEMENT_TIMEOUT_SECONDS
+    settings: DatabaseSettings,
+    statement_timeout_seconds: float | None = None,
+    isolation_level: Literal["READ COMMITTED", "AUTOCOMMIT"] = "READ COMMITTED",
 ) -> AsyncEngine:
+    statement_timeout_seconds = statement_timeout_seconds or STATEMENT_TIMEOUT_SECONDS
     # asyncpg parses DATABASE_URL itself, so libpq options such as sslmode apply.
     connect = partial(
         asyncpg.connect,
@@ -54,6 +57,8 @@ def create_engine(
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        isolation_level=isolation_level,
+        skip_autocommit_rollback=True,
         hide_parameters=True,
     )
 

@@ -1,5 +1,6 @@
 """The application factory: `uvicorn weighpoint.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -32,6 +33,9 @@ from weighpoint.rates import router as rates
 from weighpoint.recyclers import router as recyclers
 from weighpoint.settings import Settings
 
+# At Python 3.11's default of 700, the garbage collector takes a tenth of a busy worker's time.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
+
 ROUTERS = (
     collections.router,
     recyclers.router,
@@ -47,9 +51,11 @@ ROUTERS = (
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    engine = create_engine(app.state.settings)
+    # Both engines share one pool. Most checkouts only read, so the pool's own mode is autocommit.
+    autocommit_engine = create_engine(app.state.settings, isolation_level="AUTOCOMMIT")
+    engine = autocommit_engine.execution_options(isolation_level="READ COMMITTED")
+    app.state.autocommit_engine = autocommit_engine
     app.state.engine = engine
-    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     app.state.session_factory = create_session_factory(engine)
     try:
         async with (
@@ -80,6 +86,7 @@ def build_api() -> FastAPI:
 def create_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     app = build_api()
     app.state.settings = settings
     app.state.oidc_client = OidcClient(settings)

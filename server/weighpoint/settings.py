@@ -25,6 +25,10 @@ def check_secure_url(name: str, url: str, *, allow_insecure: bool) -> None:
         raise ValueError(f"{name} must use https:// unless its host is loopback")
 
 
+def is_app_link(url: str) -> bool:
+    return urlsplit(url).scheme not in ("", "http", "https")
+
+
 def reject_placeholder(secret: SecretStr) -> SecretStr:
     if PLACEHOLDER_PATTERN.search(secret.get_secret_value()):
         raise ValueError("must be a real secret, not a placeholder")
@@ -97,7 +101,7 @@ class Settings(DatabaseSettings):
     def check_urls(self) -> Self:
         named_urls = [("PUBLIC_URL", self.public_url), ("OIDC_ISSUER", self.oidc_issuer)]
         named_urls += [("CORS_ORIGINS", origin) for origin in self.cors_origins]
-        named_urls += [("RETURN_URLS", url) for url in self.return_urls if url.startswith("http")]
+        named_urls += [("RETURN_URLS", url) for url in self.return_urls if not is_app_link(url)]
         for name, url in named_urls:
             check_secure_url(name, url, allow_insecure=self.allow_insecure_urls)
         return self

@@ -125,13 +125,13 @@ CREATE TABLE collections (
     voided_at timestamptz,
     CONSTRAINT line_count_must_be_between_1_and_8 CHECK (jsonb_array_length(lines) BETWEEN 1 AND 8),
     CONSTRAINT lines_must_have_valid_waste_type_weight_kg_grade_and_points CHECK (
-        NOT lines @? '$[*] ? (!(
+        NOT lines @? '$[*] ? (!exists(@ ? (
             (@.waste_type == "plastic" || @.waste_type == "paper"
                 || @.waste_type == "metal" || @.waste_type == "glass")
             && @.weight_kg >= 0.01 && @.weight_kg <= 500
             && (@.grade == "A" || @.grade == "B" || @.grade == "C")
             && @.points >= 0
-        ))'
+        )))'
     ),
     CONSTRAINT total_kg_must_be_positive_and_at_most_1000 CHECK (total_kg > 0 AND total_kg <= 1000),
     CONSTRAINT total_points_must_not_be_negative CHECK (total_points >= 0),

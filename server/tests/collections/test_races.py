@@ -1,14 +1,15 @@
-"""Concurrent requests, spread over two workers that share only the database."""
+"""Concurrent requests, spread over two processes: this one and a uvicorn worker."""
 
 import asyncio
 from collections import Counter
 from itertools import cycle
 from uuid import uuid4
 
+import httpx2
 import pytest
 
 from tests.factories import build_collection_input, get_time_ago
-from tests.servers import open_client, start_app
+from tests.processes import start_api_process
 
 REQUEST_COUNT = 50
 
@@ -16,7 +17,10 @@ REQUEST_COUNT = 50
 @pytest.fixture
 async def post_concurrently(client):
     """POST each (headers, body) to a path at once. Return the count of each response status."""
-    async with start_app() as other_app, open_client(other_app) as other_client:
+    async with (
+        start_api_process() as address,
+        httpx2.AsyncClient(base_url=f"http://{address}", timeout=30) as other_client,
+    ):
 
         async def post(path, requests):
             responses = await asyncio.gather(
