@@ -6,7 +6,7 @@ import { listen } from '../http/listen.mjs';
 import { renderClosedPage, renderDecisionPage } from './pages.mjs';
 
 const API_KEY = 'development-verification-key';
-const DEFAULT_DECLINE_REASON = 'The document could not be read.';
+const DEFAULT_DECLINE_REASON = 'The photo is blurry.';
 const STATE_BY_DECISION = new Map([
   ['approve', 'passed'],
   ['decline', 'failed'],

@@ -99,8 +99,8 @@ WITH agent_days AS (
         RANGE BETWEEN interval '28 days' PRECEDING AND interval '1 day' PRECEDING
     )
 )
-SELECT collections.id, day, collections.agent_id, recycler_id, captured_at, synced_at,
-    total_kg, total_points, status, flags
+SELECT collections.id, captured_at::date AS day, collections.agent_id, recycler_id,
+    captured_at, synced_at, total_kg, total_points, status, flags
 FROM collections
 JOIN agent_day_flags ON agent_day_flags.agent_id = collections.agent_id AND day = captured_at::date
 CROSS JOIN LATERAL (

@@ -6,15 +6,12 @@ from uuid import UUID
 
 import pytest
 
-from tests.documents import read_code_blocks
-
-SQL_BY_HEADING = read_code_blocks("administration.md", "sql")
-EXAMPLE_AGENT_ID = "7b0e1c52-9d34-4f6a-8a21-5c3e9f10d4b7"
-EXAMPLE_RECYCLER_ID = "ABCDEFGHIJKL"
-
-
-class ConsoleError(Exception):
-    pass
+from tests.administration.console import (
+    EXAMPLE_AGENT_ID,
+    EXAMPLE_RECYCLER_ID,
+    SQL_BY_HEADING,
+    ConsoleError,
+)
 
 
 @pytest.fixture

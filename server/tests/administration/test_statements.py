@@ -3,7 +3,7 @@ from pathlib import Path
 
 import pytest
 
-from tests.administration.conftest import SQL_BY_HEADING, ConsoleError
+from tests.administration.console import SQL_BY_HEADING, ConsoleError
 from tests.factories import build_collection_input
 from tests.responses import get_error
 from weighpoint.deletion.models import DeletionRequest

@@ -33,7 +33,7 @@ async def erase_locally(
 
 
 async def erase_late_uploads(session_factory: SessionFactory) -> None:
-    """Erase what a request stored that was authenticated just before its agent's erasure."""
+    """Erase the details of uploads that were in flight during their agent's erasure."""
     async with session_factory.begin() as session:
         agent_ids = await session.scalars(
             select(Agent.id).where(Agent.erased_at > datetime.now(UTC) - LATE_UPLOAD_WINDOW)

@@ -1,11 +1,11 @@
-"""A slip in the console gives an error that names its cause."""
+"""Invalid console input gives an error that names its cause."""
 
 from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
 
-from tests.administration.conftest import (
+from tests.administration.console import (
     EXAMPLE_AGENT_ID,
     EXAMPLE_RECYCLER_ID,
     SQL_BY_HEADING,
