@@ -54,6 +54,15 @@ describeBackends((backend) => {
     expect(await message).toEqual({ type: 'rates_changed' });
   });
 
+  test('sign-out closes the socket with 4401', async () => {
+    const { api } = await connectNewAgent();
+    const closeCode = waitForCloseCode();
+
+    await api.auth.deleteSession();
+
+    expect(await closeCode).toBe(4401);
+  });
+
   test('a bad token closes the socket with 4401', async () => {
     connectSocket('malformed');
 

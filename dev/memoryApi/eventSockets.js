@@ -6,8 +6,8 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Creates the server side of `WS /events`. Its sockets support the `on<event>` handlers. */
 export function createEventSockets(state) {
-  // Maps each open socket to its token, or to null until its first frame arrives.
-  const tokensBySocket = new Map();
+  // Maps each open socket to its session, or to null until its first frame arrives.
+  const sessionsBySocket = new Map();
   const blockReasons = new Set();
 
   function emitEvent(socket, type, event = {}) {
@@ -19,14 +19,16 @@ export function createEventSockets(state) {
   }
 
   function closeSocket(socket, code) {
-    if (tokensBySocket.delete(socket)) emitEvent(socket, 'close', { code });
+    if (sessionsBySocket.delete(socket)) emitEvent(socket, 'close', { code });
   }
 
   function authenticateSocket(socket, frame) {
-    if (!tokensBySocket.has(socket)) return;
-    const { token } = JSON.parse(frame);
-    if (!findSession(state, token)) return closeSocket(socket, UNAUTHORIZED_CLOSE_CODE);
-    tokensBySocket.set(socket, token);
+    if (!sessionsBySocket.has(socket)) return;
+    const session = findSession(state, JSON.parse(frame).token);
+    const refuseSocket = () => closeSocket(socket, UNAUTHORIZED_CLOSE_CODE);
+    if (!session) return refuseSocket();
+    session.revocationListeners.push(refuseSocket);
+    sessionsBySocket.set(socket, session);
     sendMessage(socket, 'ready');
   }
 
@@ -36,7 +38,7 @@ export function createEventSockets(state) {
         send: (frame) => authenticateSocket(socket, frame),
         close: () => closeSocket(socket, NORMAL_CLOSE_CODE),
       };
-      tokensBySocket.set(socket, null);
+      sessionsBySocket.set(socket, null);
       if (blockReasons.size > 0) closeSocket(socket, ABNORMAL_CLOSE_CODE);
       else emitEvent(socket, 'open');
       return socket;
@@ -44,8 +46,7 @@ export function createEventSockets(state) {
 
     /** Sends the event `type` to the sockets of `agentId`, or to all of them if it is omitted. */
     publishEvent(type, agentId) {
-      for (const [socket, token] of tokensBySocket) {
-        const session = findSession(state, token);
+      for (const [socket, session] of sessionsBySocket) {
         if (session && (!agentId || session.agentId === agentId)) sendMessage(socket, type);
       }
     },
@@ -57,7 +58,7 @@ export function createEventSockets(state) {
         return;
       }
       blockReasons.add(reason);
-      for (const socket of tokensBySocket.keys()) closeSocket(socket, ABNORMAL_CLOSE_CODE);
+      for (const socket of sessionsBySocket.keys()) closeSocket(socket, ABNORMAL_CLOSE_CODE);
     },
   };
 }

@@ -39,11 +39,12 @@ export function refreshToken(state, { session }) {
 
 export function revokeSession(state, { session }) {
   session.isRevoked = true;
+  for (const listener of session.revocationListeners) listener();
   return { status: 204 };
 }
 
 export function openSession(state, agentId) {
-  return issueToken(state, { agentId, isRevoked: false });
+  return issueToken(state, { agentId, isRevoked: false, revocationListeners: [] });
 }
 
 /** Returns the session that `token` names, or null if it is unknown, expired or revoked. */
