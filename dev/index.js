@@ -6,7 +6,7 @@ import { createServices } from '../services/createServices';
 import { createDevice } from '../services/device/createDevice';
 
 // The runner sets the variable. The browser tests set the global, so one build serves any stack.
-const apiUrl = globalThis.WEIGHPOINT_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
+const apiUrl = globalThis.weighpointApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 
 function registerPhoneApp() {
   const services = createServices({ apiUrl, device: createDevice() });

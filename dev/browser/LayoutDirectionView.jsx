@@ -1,18 +1,21 @@
-import i18next, { dir as getDirection } from 'i18next';
-import { useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-function subscribeToLanguage(listener) {
-  i18next.on('languageChanged', listener);
-  return () => i18next.off('languageChanged', listener);
-}
+import { getDirection } from '../../localization/translator';
 
 /** react-native-web takes the layout direction from a `dir` prop, not from the `direction` style. */
 export function LayoutDirectionView({ children }) {
-  const language = useSyncExternalStore(subscribeToLanguage, () => i18next.language ?? 'en');
+  const { language } = useTranslation().i18n;
+  const direction = getDirection(language);
+
+  // A modal is rendered outside this view's element, so it inherits from the document.
+  useEffect(() => {
+    document.dir = direction;
+  }, [direction]);
 
   return (
-    <View dir={getDirection(language)} lang={language} style={styles.root}>
+    <View dir={direction} lang={language} style={styles.root}>
       {children}
     </View>
   );

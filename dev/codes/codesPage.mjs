@@ -1,9 +1,10 @@
+import escapeHtml from 'escape-html';
 import express from 'express';
 import QRCode from 'qrcode';
 
 import { formatRecyclerCode } from '../../domain/recyclerCode.js';
 import { listen } from '../http/listen.mjs';
-import { escapeHtml, renderPage } from '../http/page.mjs';
+import { renderPage } from '../http/page.mjs';
 
 const MAX_RECYCLER_COUNT = 50;
 

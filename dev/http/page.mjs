@@ -23,10 +23,6 @@ const STYLES = `
   button.danger { border-color: var(--danger); color: var(--danger); }
 `;
 
-export function escapeHtml(text) {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.codePointAt(0)};`);
-}
-
 /** Renders a phone-sized page of a development service. `content` is HTML, `styles` is CSS. */
 export function renderPage({ serviceName, title, content, styles = '' }) {
   return `<!doctype html>

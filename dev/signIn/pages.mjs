@@ -1,4 +1,6 @@
-import { escapeHtml, renderPage } from '../http/page.mjs';
+import escapeHtml from 'escape-html';
+
+import { renderPage } from '../http/page.mjs';
 import { TEST_LOGINS } from '../seed/testLogins.mjs';
 
 const SERVICE_NAME = 'Development sign-in service';

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+const LOGICAL_ALIGNMENTS = { left: 'start', right: 'end' };
+
+/** React Native mirrors `textAlign: 'left'` and `'right'` in a right-to-left layout; CSS does not. */
+export function mirrorTextAlignment() {
+  // react-native-web writes one CSS rule per style value, which every later style then reuses.
+  StyleSheet.create({ left: { textAlign: 'left' }, right: { textAlign: 'right' } });
+
+  for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+    const logicalAlignment = LOGICAL_ALIGNMENTS[style?.textAlign];
+    if (logicalAlignment) style.textAlign = logicalAlignment;
+  }
+}

@@ -1,0 +1,72 @@
+import path from 'node:path';
+
+import { test as base, expect } from '../../support/fixtures.mjs';
+import {
+  findScrollableView,
+  installFaultyDevice,
+  setFontScale,
+  setSystemLocale,
+  waitForStableLayout,
+} from './pageScripts.mjs';
+import { BASE_VARIANT, getSelectedVariants } from './variants.mjs';
+
+const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../../screenshots');
+const STABLE_LAYOUT = { stableFrameCount: 4, maxFrameCount: 40 };
+
+async function applyVariant({ page, devTools }, variant, keypadHeight = 0) {
+  const { viewport, insets, colorScheme, locale, fontScale } = variant;
+  await page.evaluate(setFontScale, 1);
+  await page.setViewportSize({ ...viewport, height: viewport.height - keypadHeight });
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(setSystemLocale, locale);
+  await page.evaluate(waitForStableLayout, STABLE_LAYOUT);
+  if (fontScale === 1) return;
+  await page.evaluate(setFontScale, fontScale);
+  await page.evaluate(waitForStableLayout, STABLE_LAYOUT);
+}
+
+/** Saves the end of the content as well, if it overflows the screen. */
+async function saveScrolledImage(page, filePath) {
+  const scrollView = (await page.evaluateHandle(findScrollableView)).asElement();
+  if (!scrollView) return;
+  const scrollTo = (top) => scrollView.evaluate((element, y) => element.scrollTo(0, y), top);
+  const { scrollTop, scrollHeight } = await scrollView.evaluate((element) => ({
+    scrollTop: element.scrollTop,
+    scrollHeight: element.scrollHeight,
+  }));
+
+  await scrollTo(scrollHeight);
+  await page.evaluate(waitForStableLayout, STABLE_LAYOUT);
+  await page.screenshot({ path: filePath });
+  await scrollTo(scrollTop);
+}
+
+export const test = base.extend({
+  /** Sets the fault of `database` or `position` to 'fail' or 'hang', or clears it with null. */
+  setFault: async ({ page }, provide) => {
+    await page.addInitScript(installFaultyDevice);
+    await provide((name, fault) =>
+      page.evaluate((faults) => Object.assign(window.faults, faults), { [name]: fault }),
+    );
+  },
+
+  /** Waits for `locator`, which identifies the state, then saves the screen in every variant. */
+  capture: async ({ page, context }, provide) => {
+    const session = { page, devTools: await context.newCDPSession(page) };
+    await applyVariant(session, BASE_VARIANT);
+
+    await provide(async (stateName, locator, { hasKeypad = false } = {}) => {
+      await expect(locator.first()).toBeVisible();
+      for (const [variantName, variant] of getSelectedVariants()) {
+        const basePath = path.join(OUTPUT_DIRECTORY, variantName, stateName);
+        await applyVariant(session, variant, hasKeypad ? variant.keypadHeight : 0);
+        await page.screenshot({ path: `${basePath}.png` });
+        await saveScrolledImage(page, `${basePath}.end.png`);
+      }
+      await applyVariant(session, BASE_VARIANT);
+    });
+  },
+});
+
+export { expect };

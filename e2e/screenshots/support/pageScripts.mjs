@@ -1,0 +1,94 @@
+// These functions run in the page, so they cannot refer to anything else in this module.
+
+export function setSystemLocale(locale) {
+  if (navigator.languages[0] === locale) return;
+  Object.defineProperty(navigator, 'languages', { value: [locale], configurable: true });
+  window.dispatchEvent(new Event('languagechange'));
+}
+
+/** Scales text as a phone's font size setting does, which react-native-web does not implement. */
+export function setFontScale(fontScale) {
+  for (const element of document.querySelectorAll('[data-scaled]')) {
+    Object.assign(element.style, JSON.parse(element.dataset.scaled));
+    delete element.dataset.scaled;
+  }
+  if (fontScale === 1) return;
+
+  // The props that limit scaling are not in the DOM, only on the element's React component.
+  function getScaleLimit(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return Infinity;
+  }
+
+  for (const element of document.querySelectorAll('[dir=auto], input')) {
+    const { style } = element;
+    const factor = Math.min(fontScale, getScaleLimit(element));
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.scaled = JSON.stringify({
+      fontSize: style.fontSize,
+      lineHeight: style.lineHeight,
+    });
+    style.fontSize = `${parseFloat(fontSize) * factor}px`;
+    if (lineHeight !== 'normal') style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+  }
+}
+
+/** Resolves once the DOM has not changed for several frames, or after `maxFrameCount` frames. */
+export async function waitForStableLayout({ stableFrameCount, maxFrameCount }) {
+  let lastChangeFrame = 0;
+  let frame = 0;
+  const observer = new MutationObserver(() => {
+    lastChangeFrame = frame;
+  });
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  while (frame - lastChangeFrame < stableFrameCount && frame < maxFrameCount) {
+    await new Promise(requestAnimationFrame);
+    frame += 1;
+  }
+  observer.disconnect();
+}
+
+/** Returns the topmost scroll view that has content below its visible part, or undefined. */
+export function findScrollableView() {
+  const root = document.querySelector('[role=dialog]') ?? document.body;
+  return [...root.querySelectorAll('div')].findLast(
+    (element) =>
+      element.scrollHeight - element.scrollTop > element.clientHeight + 8 &&
+      getComputedStyle(element).overflowY === 'auto' &&
+      !element.closest('[aria-hidden=true]'),
+  );
+}
+
+/** Drops later timeouts of 2 s or more, so that a transient state lasts through all variants. */
+export function suspendTimeouts() {
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs, ...rest) =>
+    delayMs >= 2000 ? 0 : setTimeout(callback, delayMs, ...rest);
+}
+
+/** Makes the database and the position fix obey `window.faults`. It runs before the app does. */
+export function installFaultyDevice() {
+  window.faults = {};
+  const injectFault = (name, call) => {
+    if (window.faults[name] === 'hang') return new Promise(() => {});
+    return window.faults[name] === 'fail' ? Promise.reject(new Error(`${name} fault`)) : call();
+  };
+
+  window.createWeighpointStandIns = ({ openDatabase, location }) => ({
+    async openDatabase() {
+      const connection = await injectFault('database', openDatabase);
+      for (const method of ['getAllAsync', 'runAsync']) {
+        const runStatement = connection[method].bind(connection);
+        connection[method] = (...parameters) =>
+          injectFault('database', () => runStatement(...parameters));
+      }
+      return connection;
+    },
+    location: { ...location, getPosition: () => injectFault('position', location.getPosition) },
+  });
+}
