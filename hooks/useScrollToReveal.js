@@ -3,27 +3,30 @@ import { useRef } from 'react';
 import { SPACING } from '../styles/tokens';
 
 /**
- * Keeps the bottom edge of one direct child of a ScrollView in view while either is resized.
+ * Scrolls one direct child of a ScrollView to the top whenever either is resized, or further if
+ * that is needed to show the child's bottom edge.
  * Pass `scrollRef` and `handleViewportLayout` to the ScrollView, `handleTargetLayout` to the child.
  */
 export function useScrollToReveal() {
   const scrollRef = useRef(null);
-  const viewportHeightRef = useRef(null);
-  const targetBottomRef = useRef(0);
+  const viewportRef = useRef(null);
+  const targetRef = useRef(null);
 
   function revealTarget() {
-    if (viewportHeightRef.current === null) return;
-    const y = Math.max(0, targetBottomRef.current + SPACING.xxs - viewportHeightRef.current);
+    const [viewport, target] = [viewportRef.current, targetRef.current];
+    if (!viewport || !target) return;
+    const bottomAlignedY = target.y + target.height + SPACING.xxs - viewport.height;
+    const y = Math.max(0, target.y - SPACING.md, bottomAlignedY);
     scrollRef.current?.scrollTo({ y, animated: false });
   }
 
-  function handleViewportLayout({ nativeEvent: { layout } }) {
-    viewportHeightRef.current = layout.height;
+  function handleViewportLayout({ nativeEvent }) {
+    viewportRef.current = nativeEvent.layout;
     revealTarget();
   }
 
-  function handleTargetLayout({ nativeEvent: { layout } }) {
-    targetBottomRef.current = layout.y + layout.height;
+  function handleTargetLayout({ nativeEvent }) {
+    targetRef.current = nativeEvent.layout;
     revealTarget();
   }
 

@@ -12,6 +12,7 @@ const DATE_LOCALES = { en: enUS, ar };
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
 const COORDINATE_DECIMAL_COUNT = 5;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
+const NO_BREAK_SPACE = '\u00A0';
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
 export function formatNumber(value) {
@@ -54,8 +55,9 @@ export function isolateLeftToRight(text) {
   return t('common.leftToRight', { text });
 }
 
-export function formatMaskedId(recyclerId) {
-  return isolateLeftToRight(`•••• ${getIdSuffix(recyclerId)}`);
+/** Keeps a name or a reason, which may be in any script, from reordering the text around it. */
+export function isolateUserText(text) {
+  return t('common.isolated', { text });
 }
 
 /** Without the marks, a right-to-left initial would reorder the ID suffix that follows it. */
@@ -65,9 +67,18 @@ function formatInitial(initial) {
     : initial;
 }
 
-export function formatMaskedRecycler({ recyclerId, recyclerInitial }) {
+/** Returns text such as "A. •••• IJKL", or "•••• IJKL" without a `recyclerInitial`. */
+export function maskRecycler({ recyclerId, recyclerInitial }) {
   const prefix = recyclerInitial ? `${formatInitial(recyclerInitial)}. ` : '';
-  return isolateLeftToRight(`${prefix}•••• ${getIdSuffix(recyclerId)}`);
+  return `${prefix}•••• ${getIdSuffix(recyclerId)}`;
+}
+
+export function formatMaskedRecycler(recycler) {
+  return isolateLeftToRight(maskRecycler(recycler).replaceAll(' ', NO_BREAK_SPACE));
+}
+
+export function formatMaskedId(recyclerId) {
+  return formatMaskedRecycler({ recyclerId });
 }
 
 export function formatCoordinates({ lat, lng }) {

@@ -36,10 +36,11 @@ export function RecyclerScreen({ navigation }) {
         </>
       }
     >
-      {canStart && lookup.recentCollection && (
-        <RecentCollectionWarning collection={lookup.recentCollection} />
-      )}
-      <RecyclerPanel lookup={lookup} />
+      <RecyclerPanel lookup={lookup}>
+        {canStart && lookup.recentCollection && (
+          <RecentCollectionWarning collection={lookup.recentCollection} />
+        )}
+      </RecyclerPanel>
     </ScreenLayout>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MaterialChart } from '../components/stats/MaterialChart';
+import { StatsSkeleton } from '../components/stats/StatsSkeleton';
 import { TotalsTile } from '../components/stats/TotalsTile';
 import { WeeklyChart } from '../components/stats/WeeklyChart';
 import {
@@ -12,7 +13,6 @@ import {
   GradientHeader,
   HeaderTitle,
   ScreenLayout,
-  SkeletonList,
 } from '../components/ui';
 import { useStoreState, useStores } from '../hooks/useStores';
 import { formatDate } from '../localization/format';
@@ -39,7 +39,7 @@ export function StatsScreen() {
         </GradientHeader>
       }
     >
-      {status === 'loading' && <SkeletonList rowCount={4} />}
+      {status === 'loading' && <StatsSkeleton />}
       {status === 'failed' && (
         <FailurePlaceholder title={t('stats.failed')} onRetry={stats.reload} />
       )}

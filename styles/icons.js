@@ -3,7 +3,7 @@ import iconFont from '@mdi/font/fonts/materialdesignicons-webfont.ttf';
 
 /**
  * The MaterialCommunityIcons that the app uses. The full map of over 7,000 names would add about
- * 0.3 MB of bytecode. To add an icon, copy its code point from `MaterialCommunityIcons.glyphMap`.
+ * 0.2 MB of bytecode. To add an icon, copy its code point from `MaterialCommunityIcons.glyphMap`.
  */
 export const GLYPHS = {
   'account-cancel-outline': 0xf12e0,

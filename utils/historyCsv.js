@@ -1,12 +1,7 @@
 import { t } from 'i18next';
 import Papa from 'papaparse';
 
-import {
-  formatDate,
-  formatMaskedRecycler,
-  formatStatusReason,
-  formatTime,
-} from '../localization/format';
+import { formatDate, formatStatusReason, formatTime, maskRecycler } from '../localization/format';
 
 // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -16,7 +11,7 @@ const COLUMNS = {
   id: (collection) => collection.id,
   date: (collection) => formatDate(collection.capturedAt, 'yyyy-MM-dd'),
   time: (collection) => formatTime(collection.capturedAt),
-  recycler: (collection) => formatMaskedRecycler(collection),
+  recycler: (collection) => maskRecycler(collection),
   material: (collection, line) => t(`wasteTypes.${line.wasteType}.name`),
   grade: (collection, line) => line.grade,
   weight: (collection, line) => line.weightKg,

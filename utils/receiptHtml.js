@@ -16,8 +16,8 @@ import { LIGHT_COLORS as colors } from '../styles/colors';
 import { STATUS_STYLES } from '../styles/tokens';
 
 const STYLE_SHEET = `
-  @page { margin: 40px; }
-  body { font: 16px/1.5 -apple-system, Roboto, sans-serif; color: ${colors.text}; margin: 0;
+  @page { margin: 16px; }
+  body { font: 16px/1.5 -apple-system, Roboto, sans-serif; color: ${colors.text}; margin: 24px;
     overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
   header { background: linear-gradient(135deg, ${colors.headerGradient.join(', ')});
     color: ${colors.onDark}; padding: 24px 28px; border-radius: 18px; }

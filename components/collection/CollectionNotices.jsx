@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatError, formatPointsChange, formatStatusReason } from '../../localization/format';
+import {
+  formatError,
+  formatPointsChange,
+  formatStatusReason,
+  isolateUserText,
+} from '../../localization/format';
 import { Callout } from '../ui';
 
 /** Explains every way in which a collection differs from an ordinary synced one. */
@@ -11,14 +16,16 @@ export function CollectionNotices({ collection }) {
   const pointsChange = formatPointsChange(collection);
   return (
     <>
-      {status === 'queued' && <Callout text={t('collection.queuedNotice')} />}
+      {status === 'queued' && (
+        <Callout icon="cloud-upload-outline" text={t('collection.queuedNotice')} />
+      )}
       {status === 'rejected' && (
         <Callout tone="error" title={reason} text={t('collection.rejectedNotice')} />
       )}
       {status === 'voided' && reason && (
-        <Callout tone="neutral" title={t('void.reason')} text={reason} />
+        <Callout tone="neutral" title={t('void.reason')} text={isolateUserText(reason)} />
       )}
-      {isVoidPending && <Callout text={t('void.pending')} />}
+      {isVoidPending && <Callout icon="cloud-upload-outline" text={t('void.pending')} />}
       {voidRefusalCode && <Callout title={t('void.refused')} text={formatError(voidRefusalCode)} />}
       {pointsChange && (
         <Callout tone="primary" title={pointsChange} text={t('collection.pointsChangedNotice')} />

@@ -30,7 +30,7 @@ export function EntryFooter({ evaluation, isCollapsed, onRecord }) {
         <AppText isFixed variant="small" color={isTooHeavy ? 'error' : 'muted'}>
           {caption}
         </AppText>
-        <AppText isFixed adjustsFontSizeToFit numberOfLines={1} variant="headline">
+        <AppText isFixed adjustsFontSizeToFit numberOfLines={1} variant="headline" shrinkAfter={9}>
           {t('units.shortPoints', { count: totalPoints })}
         </AppText>
       </View>

@@ -6,7 +6,7 @@ import { MAX_LINE_COUNT } from '../../domain/limits';
 import { useScrollToReveal } from '../../hooks/useScrollToReveal';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../styles/tokens';
-import { ActionButton, AppText, ErrorCallout } from '../ui';
+import { ActionButton, AppText, ErrorCallout, Placeholder } from '../ui';
 import { CollapsedLine } from './CollapsedLine';
 import { LineEditor } from './LineEditor';
 
@@ -25,6 +25,7 @@ export function LineList({ lines, rates, errorCode }) {
       contentContainerStyle={styles.content}
     >
       <ErrorCallout errorCode={errorCode} />
+      {lines.length === 0 && <Placeholder icon="scale" title={t('entry.empty')} />}
       {lines.map(({ key, ...line }) =>
         key === activeLine.key ? (
           <LineEditor

@@ -50,7 +50,7 @@ export function WeightField({ line, onChangeText }) {
           />
         </View>
         {points !== null && (
-          <AppText allowFontScaling={false} variant="title" color="primary">
+          <AppText allowFontScaling={false} variant="title" shrinkAfter={7} color="primary">
             {t('units.shortPoints', { count: points })}
           </AppText>
         )}
@@ -78,5 +78,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   digits: { fontFamily: FONTS.bold, fontSize: 44, color: colors.text },
   smallDigits: { fontSize: 28 },
   copy: { opacity: 0, lineHeight: 54, flexShrink: 0 },
-  input: { position: 'absolute', inset: 0, padding: 0, outlineWidth: 0, textAlign: 'left' },
+  input: { position: 'absolute', inset: 0, padding: 0, textAlign: 'left' },
 }));

@@ -32,7 +32,11 @@ export function HistoryList() {
   }, [filter.from, filter.to, filter.wasteType]);
 
   function renderItem({ item: { type, key, ...props } }) {
-    return type === 'day' ? <DayHeading now={now} {...props} /> : <HistoryRow {...props} />;
+    return type === 'day' ? (
+      <DayHeading now={now} {...props} />
+    ) : (
+      <HistoryRow filteredWasteType={filter.wasteType} {...props} />
+    );
   }
 
   return (

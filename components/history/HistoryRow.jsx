@@ -25,12 +25,17 @@ function getNotice(collection, t) {
 }
 
 /** One collection. `isFirst` and `isLast` round the corners of its day's group. */
-export const HistoryRow = memo(function HistoryRow({ collection, isFirst, isLast }) {
+export const HistoryRow = memo(function HistoryRow({
+  collection,
+  filteredWasteType,
+  isFirst,
+  isLast,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, status, totalKg, totalPoints, capturedAt } = collection;
-  const wasteType = getMainWasteType(collection);
+  const wasteType = filteredWasteType ?? getMainWasteType(collection);
   const recycler = formatMaskedRecycler(collection);
   const details = joinParts(formatTime(capturedAt), t('units.weight', { value: totalKg }));
   const notice = getNotice(collection, t);

@@ -14,7 +14,14 @@ export function AgentHeader({ agent }) {
       <View style={[layout.row, styles.row]}>
         <InitialAvatar isOnHeader variant="medium" name={agent.fullName} />
         <View style={[layout.fill, styles.details]}>
-          <AppText isFixed role="heading" variant="title" color="onDark" numberOfLines={2}>
+          <AppText
+            isFixed
+            isUserText
+            role="heading"
+            variant="title"
+            color="onDark"
+            numberOfLines={2}
+          >
             {agent.fullName || t('profile.unnamed')}
           </AppText>
           {Boolean(agent.phone) && (

@@ -22,11 +22,12 @@ import {
 const REFUSAL_ICONS = { not_found: 'account-question-outline', blocked: 'account-cancel-outline' };
 
 /** @param {object} props.lookup The state of the lookup store. */
-export function RecyclerPanel({ lookup: { status, recyclerId, recycler } }) {
+export function RecyclerPanel({ lookup: { status, recyclerId, recycler }, children }) {
   const { t } = useTranslation();
   const idLabel = t('recycler.id', { id: formatMaskedId(recyclerId) });
   return (
     <Panel isFeatured>
+      {children}
       {status === 'loading' && <LoadingRecycler idLabel={idLabel} />}
       {status === 'found' && <FoundRecycler recycler={recycler} idLabel={idLabel} />}
       {status === 'unverified' && <UnverifiedRecycler idLabel={idLabel} />}
@@ -59,7 +60,7 @@ function FoundRecycler({ recycler, idLabel }) {
     <>
       <View style={styles.identity}>
         <InitialAvatar variant="large" name={recycler.displayName} />
-        <AppText isFixed variant="headline" align="center" numberOfLines={3}>
+        <AppText isFixed isUserText variant="headline" shrinkAfter={24} align="center">
           {recycler.displayName}
         </AppText>
         <AppText color="muted">{idLabel}</AppText>
@@ -94,12 +95,7 @@ function LastVisit({ lastVisitAt }) {
 function Figure({ value, label, color }) {
   return (
     <View accessible style={[layout.fill, layout.centered]}>
-      <AppText
-        isFixed
-        variant={value.length > 7 ? 'title' : 'headline'}
-        color={color}
-        align="center"
-      >
+      <AppText isFixed variant="headline" shrinkAfter={7} color={color} align="center">
         {value}
       </AppText>
       <AppText variant="small" color="muted" align="center">

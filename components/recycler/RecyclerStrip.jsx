@@ -13,7 +13,14 @@ export function RecyclerStrip({ draft }) {
   return (
     <View accessible style={[layout.row, useStyles().strip]}>
       <InitialAvatar isOnHeader variant="small" name={draft.recyclerName} />
-      <AppText isFixed variant="subtitle" color="onDark" numberOfLines={1} style={layout.fill}>
+      <AppText
+        isFixed
+        isUserText
+        variant="subtitle"
+        color="onDark"
+        numberOfLines={1}
+        style={layout.fill}
+      >
         {draft.recyclerName ?? t('recycler.unnamed')}
       </AppText>
       <AppText isFixed color="onDark">

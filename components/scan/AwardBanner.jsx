@@ -11,6 +11,7 @@ import {
   formatMaskedRecycler,
   formatPointsChange,
   formatStatusReason,
+  isolateUserText,
   joinParts,
 } from '../../localization/format';
 import { layout } from '../../styles/layout';
@@ -38,7 +39,7 @@ function BannerContent({ collection, recyclerName }) {
     formatStatusReason(collection) ??
     formatPointsChange(collection) ??
     joinParts(
-      recyclerName ?? formatMaskedRecycler(collection),
+      recyclerName ? isolateUserText(recyclerName) : formatMaskedRecycler(collection),
       t('units.weight', { value: collection.totalKg }),
     );
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDraft } from '../../hooks/useDraft';
 import { useStores } from '../../hooks/useStores';
-import { formatMaskedId } from '../../localization/format';
+import { formatMaskedId, isolateUserText } from '../../localization/format';
 import { ActionButton, AppText, BottomSheet } from '../ui';
 
 /** Offers a draft that outlived its screen. Only the Discard button deletes it. */
@@ -12,7 +12,7 @@ export function DraftRecoverySheet() {
   const stores = useStores();
   const { draft } = useDraft();
   const navigation = useNavigation();
-  const recycler = draft.recyclerName ?? formatMaskedId(draft.recyclerId);
+  const recycler = isolateUserText(draft.recyclerName ?? formatMaskedId(draft.recyclerId));
 
   function resumeDraft() {
     stores.lookup.lookUpRecycler(draft.recyclerId);

@@ -1,11 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
 import { layout, LEFT_TO_RIGHT } from '../../styles/layout';
 import { FONTS, SPACING } from '../../styles/tokens';
 import { AppText, Panel } from '../ui';
 
-const CHART_HEIGHT = 170;
+const CHART_HEIGHT = 140;
 // The screen's padding, the panel's padding and its border, on both sides.
 const HORIZONTAL_INSET = 2 * (SPACING.md + SPACING.md + 1);
 
@@ -33,7 +33,7 @@ export function useChartProps() {
 /** Screen readers get `summary` instead of the chart. */
 export function ChartPanel({ title, accessory, summary, footnote, children }) {
   return (
-    <Panel>
+    <Panel style={styles.panel}>
       <View style={layout.wrappingRow}>
         <AppText role="heading" variant="subtitle">
           {title}
@@ -51,3 +51,5 @@ export function ChartPanel({ title, accessory, summary, footnote, children }) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ panel: { gap: SPACING.xxs, paddingBottom: SPACING.sm } });

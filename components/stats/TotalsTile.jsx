@@ -21,7 +21,7 @@ export function TotalsTile({ title, totals }) {
         {title}
       </AppText>
       <View style={styles.weight}>
-        <AppText isFixed variant={weight.length > 6 ? 'title' : 'headline'} style={styles.number}>
+        <AppText isFixed variant="headline" shrinkAfter={6} style={styles.number}>
           {weight}
         </AppText>
         <AppText isFixed variant="smallStrong" color="muted">

@@ -17,12 +17,12 @@ const TONE_ICONS = {
 };
 
 /** A tinted notice, which the screen reader announces. `action` is `{ label, onPress }`. */
-export function Callout({ tone = 'warning', title, text, action }) {
+export function Callout({ tone = 'warning', icon = TONE_ICONS[tone], title, text, action }) {
   const { fill, text: borderStartColor } = useAppearance().colors.tones[tone];
   useAnnouncement([title, text].filter(Boolean).join('. '));
   return (
     <View style={[styles.callout, { backgroundColor: fill, borderStartColor }]}>
-      <Icon name={TONE_ICONS[tone]} tone={tone} size={20} />
+      <Icon name={icon} tone={tone} size={20} />
       <View style={layout.fill}>
         {Boolean(title) && (
           <AppText variant="bodyStrong" tone={tone}>

@@ -52,7 +52,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.inputBorder,
     borderRadius: RADII.input,
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: FONTS.medium,
     fontSize: 17,

@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useStoreField } from '../../hooks/useStores';
-import { formatDayAndTime } from '../../localization/format';
+import { formatDayAndTime, isolateUserText } from '../../localization/format';
 import { layout } from '../../styles/layout';
 import { AppText, Callout, ListRow, Panel, StatusMessage } from '../ui';
 
@@ -45,7 +45,7 @@ export function VerificationPanel({ agent, gateState, children }) {
         />
       )}
       {isDeclined && Boolean(agent.kycDeclineReason) && (
-        <Callout title={t('verification.reason')} text={agent.kycDeclineReason} />
+        <Callout title={t('verification.reason')} text={isolateUserText(agent.kycDeclineReason)} />
       )}
       {gateState === 'in_review' && <PollingStatus />}
       {hasTips && (
@@ -62,6 +62,8 @@ function PollingStatus() {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const isPolling = useStoreField('verification', 'isPolling');
+  const isOnline = useStoreField('sync', 'isOnline');
+  if (!isOnline) return null;
   if (!isPolling) return <Callout text={t('verification.pollingEnded')} />;
   return (
     <View style={[layout.row, layout.centered]}>
