@@ -74,7 +74,7 @@ export function maskRecycler({ recyclerId, recyclerInitial }) {
 }
 
 export function formatMaskedRecycler(recycler) {
-  return isolateLeftToRight(maskRecycler(recycler).replaceAll(' ', NO_BREAK_SPACE));
+  return isolateLeftToRight(maskRecycler(recycler).replace('• ', `•${NO_BREAK_SPACE}`));
 }
 
 export function formatMaskedId(recyclerId) {

@@ -20,7 +20,7 @@ export function LineEditor({ line, rate, onLayout }) {
     <Panel onLayout={onLayout} style={styles.editor}>
       <WasteTypePicker lineKey={line.key} selectedWasteType={line.wasteType} />
       <View style={styles.descriptionRow}>
-        <AppText variant="small" color="muted" style={layout.fill}>
+        <AppText isFixed variant="small" color="muted" style={layout.fill}>
           {joinParts(
             t(`wasteTypes.${line.wasteType}.description`),
             t('units.rate', { value: rate.pointsPerKg }),

@@ -30,7 +30,7 @@ export function SyncPanel() {
     <Panel style={[layout.wrappingRow, styles.panel]}>
       <View accessible style={[layout.row, styles.status]}>
         <IconDisc size={44} {...getDiscProps({ isOnline, queuedCount })} />
-        <View style={layout.fill}>
+        <View style={layout.shrink}>
           <AppText variant="subtitle">
             {progress
               ? t('sync.progress', progress)
@@ -57,6 +57,6 @@ export function SyncPanel() {
 const styles = StyleSheet.create({
   panel: { rowGap: SPACING.sm },
   // The status takes nearly all spare width; the button grows only once it wraps to its own row.
-  status: { flexBasis: 180, flexGrow: 100 },
+  status: { flexGrow: 100, flexShrink: 1 },
   button: { flexGrow: 1 },
 });
