@@ -1,7 +1,7 @@
 """Gives endpoints the settings and the database.
 
 Dependencies are `async`, because FastAPI runs a plain function in a thread pool. An endpoint that
-needs no ORM opens a Core connection, which costs about a third less than SessionDep.
+needs no ORM opens a Core connection, which costs less CPU time than SessionDep.
 """
 
 from collections.abc import AsyncIterator

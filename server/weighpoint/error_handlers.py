@@ -19,8 +19,8 @@ from weighpoint.errors import (
     describe_field_errors,
 )
 
-# Connection, transaction rollback, insufficient resources, operator intervention (includes
-# statement_timeout).
+# Connection exception, transaction rollback, insufficient resources, and operator intervention,
+# which includes statement_timeout.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 ERROR_TYPE_BY_STATUS_CODE = {
     error_type.status_code: error_type

@@ -4,6 +4,7 @@ import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -28,7 +29,7 @@ from weighpoint.kyc import router as kyc
 from weighpoint.kyc.provider import open_kyc_provider
 from weighpoint.kyc.settings import KycSettings
 from weighpoint.logs import configure_logging
-from weighpoint.middleware import BodyLimitMiddleware, RequestMiddleware
+from weighpoint.middleware import RequestMiddleware
 from weighpoint.rates import router as rates
 from weighpoint.recyclers import router as recyclers
 from weighpoint.settings import Settings
@@ -48,6 +49,8 @@ ROUTERS = (
     health.router,
 )
 
+logger = structlog.get_logger()
+
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
@@ -62,6 +65,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
             open_kyc_provider(app.state.kyc_settings) as app.state.kyc_provider,
             start_event_listener(app.state.settings.database_url, engine) as app.state.event_hub,
         ):
+            logger.info("worker_started")
             yield
     finally:
         await engine.dispose()
@@ -93,9 +97,8 @@ def create_app() -> FastAPI:
     app.state.kyc_settings = KycSettings()
     app.state.deletion_settings = DeletionSettings()
     add_error_handlers(app)
-    # The middleware added last is the outermost.
-    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestMiddleware)
+    # Added last, so it is outermost and error responses get its headers too.
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -16,8 +16,27 @@ MAX_BODY_SIZE_BYTES = 256 * 1024
 logger = structlog.get_logger()
 
 
+def limit_body_size(scope: Scope, receive: Receive) -> Receive:
+    """Refuse a large body. FastAPI's `max_body_size` cannot answer with our error body."""
+    if int(Headers(scope=scope).get("content-length", 0)) > MAX_BODY_SIZE_BYTES:
+        raise PayloadTooLargeError
+
+    received_byte_count = 0
+
+    async def receive_with_limit() -> Message:
+        nonlocal received_byte_count
+        message = await receive()
+        received_byte_count += len(message.get("body", b""))
+        if received_byte_count > MAX_BODY_SIZE_BYTES:
+            # FastAPI's body parser lets only HTTPException through.
+            raise HTTPException(PayloadTooLargeError.status_code)
+        return message
+
+    return receive_with_limit
+
+
 class RequestMiddleware:
-    """Gives each request an ID, renders its exception, if any, and logs its outcome."""
+    """Gives each request an ID and a body limit, renders its exception, and logs its outcome."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -44,7 +63,7 @@ class RequestMiddleware:
             await send(message)
 
         try:
-            await self.app(scope, receive, send_with_headers)
+            await self.app(scope, limit_body_size(scope, receive), send_with_headers)
         except Exception as error:
             if status_code is not None:
                 raise
@@ -58,31 +77,3 @@ class RequestMiddleware:
                 status=status_code,
                 duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
             )
-
-
-class BodyLimitMiddleware:
-    """Refuses large bodies. FastAPI's `max_body_size` cannot answer with our error body."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self.app(scope, receive, send)
-            return
-
-        if int(Headers(scope=scope).get("content-length", 0)) > MAX_BODY_SIZE_BYTES:
-            raise PayloadTooLargeError
-
-        received_byte_count = 0
-
-        async def receive_with_limit() -> Message:
-            nonlocal received_byte_count
-            message = await receive()
-            received_byte_count += len(message.get("body", b""))
-            if received_byte_count > MAX_BODY_SIZE_BYTES:
-                # FastAPI's body parser lets only HTTPException through.
-                raise HTTPException(PayloadTooLargeError.status_code)
-            return message
-
-        await self.app(scope, receive_with_limit, send)

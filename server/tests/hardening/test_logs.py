@@ -10,7 +10,8 @@ from weighpoint.logs import configure_logging
 
 @pytest.fixture
 def read_log(capsys, app):
-    """Return the records that were logged since the last call."""
+    """Return the records that were logged since start-up."""
+    capsys.readouterr()
     return lambda: [json.loads(line) for line in capsys.readouterr().out.splitlines()]
 
 

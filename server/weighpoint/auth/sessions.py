@@ -58,7 +58,7 @@ def encode_token(settings: Settings, auth_session_id: UUID, expires_at: datetime
 
 @lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
 def decode_token(secret: SecretStr, token: str) -> TokenClaims:
-    """Verify the signature. The result is cached, so the caller checks the expiry."""
+    """Verify `token`. A cached result may have expired since, so check `expires_at`."""
     try:
         claims = jwt.decode(
             token,

@@ -1,31 +1,24 @@
 from datetime import datetime
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
-from sqlalchemy.orm import aliased
 
 from weighpoint.rates.models import PointRate
 from weighpoint.rates.points import Rate
 
-LaterRate = aliased(PointRate)
+RATES_IN_FORCE = (
+    select(PointRate.waste_type, func.max(PointRate.effective_from).label("effective_from"))
+    .where(PointRate.effective_from <= bindparam("since"))
+    .group_by(PointRate.waste_type)
+    .subquery()
+)
 
 SELECT_RATES = (
-    select(
-        PointRate.waste_type,
-        PointRate.effective_from,
-        PointRate.points_per_kg,
-        PointRate.multiplier_a,
-        PointRate.multiplier_b,
-        PointRate.multiplier_c,
-    )
+    select(PointRate.__table__)
+    .outerjoin(RATES_IN_FORCE, RATES_IN_FORCE.c.waste_type == PointRate.waste_type)
     .where(
-        ~select(LaterRate)
-        .where(
-            LaterRate.waste_type == PointRate.waste_type,
-            LaterRate.effective_from > PointRate.effective_from,
-            LaterRate.effective_from <= bindparam("since"),
-        )
-        .exists()
+        RATES_IN_FORCE.c.effective_from.is_(None)
+        | (PointRate.effective_from >= RATES_IN_FORCE.c.effective_from)
     )
     .order_by(PointRate.effective_from, PointRate.waste_type)
 )
@@ -35,6 +28,11 @@ async def list_rates(connection: AsyncConnection, since: datetime | None = None)
     """Return the rates oldest first, without those that were already superseded at `since`."""
     rows = await connection.execute(SELECT_RATES, {"since": since})
     return [
-        Rate(waste_type, effective_from, points_per_kg, {"A": a, "B": b, "C": c})
-        for waste_type, effective_from, points_per_kg, a, b, c in rows
+        Rate(
+            row.waste_type,
+            row.effective_from,
+            row.points_per_kg,
+            {"A": row.multiplier_a, "B": row.multiplier_b, "C": row.multiplier_c},
+        )
+        for row in rows
     ]
