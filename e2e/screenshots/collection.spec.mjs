@@ -53,10 +53,7 @@ test('collection and history in every status', async ({ app, page, stack, agent,
   await app.getText('View').click();
   await capture('collection-queued', app.getText('Queued'));
 
-  await app.press(/^Void •/);
-  await app.choose('Wrong recycler');
-  await app.press('Void collection');
-  await app.getText('Collection voided').waitFor();
+  await app.voidCollection('Wrong recycler');
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await capture('collection-void-pending', app.getText('The void is waiting to sync.'));
   await app.press('Back');
@@ -71,10 +68,7 @@ test('collection with a refused void', async ({ app, page, agent, recycler, capt
   await app.setOffline(true);
   await app.recordCollection(recycler);
   await app.getText('View').click();
-  await app.press(/^Void •/);
-  await app.choose('Wrong weight');
-  await app.press('Void collection');
-  await app.getText('Collection voided').waitFor();
+  await app.voidCollection('Wrong weight');
 
   await app.refuseRequests(/\/void$/, { status: 403, code: 'void_window_expired' });
   await app.setOffline(false);

@@ -1,7 +1,6 @@
 import { createAgent } from '../../dev/stack/records.mjs';
 import { setAgentStatus } from '../support/serverData.mjs';
 import { test } from './support/fixtures.mjs';
-import { suspendTimeouts } from './support/pageScripts.mjs';
 import { LONG_NAME } from './support/samples.mjs';
 
 test('sign-in', async ({ app, capture }) => {
@@ -59,19 +58,21 @@ test('verification in progress', async ({ app, page, stack, capture }) => {
   await capture('verification-offline', app.getText(/You are offline/));
 });
 
-test('verification gate of a suspended agent', async ({ app, page, stack, recycler, capture }) => {
+test('verification gate of a suspended agent', async ({ app, stack, recycler, capture }) => {
   const agent = await createAgent(stack, { fullName: LONG_NAME });
   await app.signIn(agent);
   await app.dropRequests(/^\/collections/);
   await app.recordCollection(recycler);
-  await page.evaluate(suspendTimeouts);
   await setAgentStatus(stack, agent, 'suspended');
   await capture('verification-suspended', app.getText(/is safe on this phone/));
 });
 
-test('crash', async ({ app, page, setFault, capture }) => {
-  await page.addInitScript(() => Object.assign(window.faults, { database: 'fail' }));
+test('crash', async ({ app, page, capture }) => {
+  await page.addInitScript(() => {
+    window.createWeighpointStandIns = () => ({
+      openDatabase: () => Promise.reject(new Error('The database cannot be opened')),
+    });
+  });
   await app.open();
-  await setFault('database', 'fail');
   await capture('crash', app.getButton('Restart'));
 });

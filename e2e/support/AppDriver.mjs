@@ -14,9 +14,10 @@ export class AppDriver {
     this.apiUrl = apiUrl;
   }
 
-  // Screens under the current one stay in the document, hidden.
+  /** Finds text on the current screen. Other screens stay in the document, marked as hidden. */
   getText(text) {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    const exposedElements = this.page.locator(':not([aria-hidden=true] *):visible');
+    return this.page.getByText(text, { exact: true }).and(exposedElements);
   }
 
   getButton(name) {

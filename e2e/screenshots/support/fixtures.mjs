@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { test as base, expect } from '../../support/fixtures.mjs';
@@ -6,11 +7,13 @@ import {
   installFaultyDevice,
   setFontScale,
   setSystemLocale,
+  swapScrollTop,
   waitForStableLayout,
 } from './pageScripts.mjs';
 import { BASE_VARIANT, getSelectedVariants } from './variants.mjs';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../../screenshots');
+const MAX_SCROLL_TOP = 1_000_000;
 const STABLE_LAYOUT = { stableFrameCount: 4, maxFrameCount: 40 };
 
 async function applyVariant({ page, devTools }, variant, keypadHeight = 0) {
@@ -29,17 +32,15 @@ async function applyVariant({ page, devTools }, variant, keypadHeight = 0) {
 /** Saves the end of the content as well, if it overflows the screen. */
 async function saveScrolledImage(page, filePath) {
   const scrollView = (await page.evaluateHandle(findScrollableView)).asElement();
-  if (!scrollView) return;
-  const scrollTo = (top) => scrollView.evaluate((element, y) => element.scrollTo(0, y), top);
-  const { scrollTop, scrollHeight } = await scrollView.evaluate((element) => ({
-    scrollTop: element.scrollTop,
-    scrollHeight: element.scrollHeight,
-  }));
+  if (!scrollView) {
+    await rm(filePath, { force: true });
+    return;
+  }
 
-  await scrollTo(scrollHeight);
+  const previousScrollTop = await scrollView.evaluate(swapScrollTop, MAX_SCROLL_TOP);
   await page.evaluate(waitForStableLayout, STABLE_LAYOUT);
   await page.screenshot({ path: filePath });
-  await scrollTo(scrollTop);
+  await scrollView.evaluate(swapScrollTop, previousScrollTop);
 }
 
 export const test = base.extend({

@@ -38,19 +38,22 @@ export function setFontScale(fontScale) {
   }
 }
 
-/** Resolves once the DOM has not changed for several frames, or after `maxFrameCount` frames. */
+/** Resolves once nothing has changed or scrolled for several frames, or after `maxFrameCount` frames. */
 export async function waitForStableLayout({ stableFrameCount, maxFrameCount }) {
   let lastChangeFrame = 0;
   let frame = 0;
-  const observer = new MutationObserver(() => {
+  function recordChange() {
     lastChangeFrame = frame;
-  });
+  }
+  const observer = new MutationObserver(recordChange);
+  document.addEventListener('scroll', recordChange, { capture: true });
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
   while (frame - lastChangeFrame < stableFrameCount && frame < maxFrameCount) {
     await new Promise(requestAnimationFrame);
     frame += 1;
   }
   observer.disconnect();
+  document.removeEventListener('scroll', recordChange, { capture: true });
 }
 
 /** Returns the topmost scroll view that has content below its visible part, or undefined. */
@@ -62,6 +65,13 @@ export function findScrollableView() {
       getComputedStyle(element).overflowY === 'auto' &&
       !element.closest('[aria-hidden=true]'),
   );
+}
+
+/** Sets the scroll position and returns the previous one. */
+export function swapScrollTop(element, scrollTop) {
+  const previousScrollTop = element.scrollTop;
+  element.scrollTop = scrollTop;
+  return previousScrollTop;
 }
 
 /** Drops later timeouts of 2 s or more, so that a transient state lasts through all variants. */
@@ -81,7 +91,7 @@ export function installFaultyDevice() {
 
   window.createWeighpointStandIns = ({ openDatabase, location }) => ({
     async openDatabase() {
-      const connection = await injectFault('database', openDatabase);
+      const connection = await openDatabase();
       for (const method of ['getAllAsync', 'runAsync']) {
         const runStatement = connection[method].bind(connection);
         connection[method] = (...parameters) =>
