@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { GRADES, WASTE_TYPES } from '../../domain/limits';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../testing/testApp';
-import { AGENT_COUNT, RECYCLER_COUNT } from './world';
+import { AGENT_COUNT, RECYCLER_COUNT } from './createSimulation';
 
 const MAX_STEP_COUNT = 40;
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { DUPLICATE_WINDOW_MS, VOID_WINDOW_MS } from '../../domain/limits';
-import { getSignedInAgent, UNKNOWN_RECYCLER_ID } from './world';
+import { getSignedInAgent, UNKNOWN_RECYCLER_ID } from './createSimulation';
 
 const getIds = (collections) => collections.map(({ id }) => id).sort();
 
@@ -10,40 +10,57 @@ const getMeasurements = ({ recyclerId, lines }) => ({
   lines: lines.map(({ wasteType, weightKg, grade }) => ({ wasteType, weightKg, grade })),
 });
 
-function findRecord(world, id) {
-  return world.records.find((record) => record.collection.id === id);
+function findRecord(simulation, id) {
+  return simulation.records.find((record) => record.collection.id === id);
 }
 
-function findServerCollection(world, id) {
-  return world.server.getCollections().find((collection) => collection.id === id);
+function findServerCollection(simulation, id) {
+  return simulation.server.getCollections().find((collection) => collection.id === id);
 }
 
-function getAgentRecords(world) {
-  return world.records.filter((record) => record.agentId === world.currentAgentId);
+function getAgentRecords(simulation) {
+  return simulation.records.filter((record) => record.agentId === simulation.currentAgentId);
 }
 
-/** Whenever the app is idle, History shows no foreign collection and every one not yet stored. */
-export function checkVisibleCollections(world) {
-  const { items, status } = world.stores.history.state$.peek();
-  const visibleIds = items.filter((item) => item.collection).map((item) => item.collection.id);
-  const ownIds = getSignedInAgent(world)
-    ? getIds(getAgentRecords(world).map((record) => record.collection))
-    : [];
-  const storedIds = getIds(world.server.getCollections());
+/** Returns the uploads and voids that the server authenticated, each with its collections' IDs. */
+function getWriteRequests(simulation) {
+  return simulation.server
+    .getRequests()
+    .filter(({ route, agentId }) => agentId && route.startsWith('POST /collections'))
+    .map(({ pathId, body, ...request }) => ({
+      ...request,
+      isVoid: Boolean(pathId),
+      ids: pathId ? [pathId] : getIds(body.collections ?? [body]),
+    }));
+}
 
-  for (const id of visibleIds) assert(ownIds.includes(id), `${id} is shown to the wrong agent`);
-  for (const id of ownIds) {
-    const isSafe = visibleIds.includes(id) || storedIds.includes(id);
-    assert(isSafe, `${id} is neither on the server nor in History (status ${status})`);
+/**
+ * Whenever the app is idle, History shows only the signed-in agent's collections, among them every
+ * one that the server lacks, and shows each void until the server refuses it.
+ */
+export function checkVisibleCollections(simulation) {
+  const { items } = simulation.stores.history.state$.peek();
+  const visibleCollections = items.map((item) => item.collection).filter(Boolean);
+  const records = getSignedInAgent(simulation) ? getAgentRecords(simulation) : [];
+
+  for (const { id, status, voidRefusalCode } of visibleCollections) {
+    const record = findRecord(simulation, id);
+    assert(records.includes(record), `${id} is shown to the wrong agent`);
+    if (record.isVoidInCurrentSession) {
+      assert(status === 'voided' || voidRefusalCode, `${id} was voided but is shown as ${status}`);
+    }
+  }
+  const knownIds = getIds([...visibleCollections, ...simulation.server.getCollections()]);
+  for (const { id } of records.map((record) => record.collection)) {
+    assert(knownIds.includes(id), `${id} is neither on the server nor in History`);
   }
 }
 
 /** Every upload and void was of a confirmed collection, with its own agent's token. */
-export function checkRequests(world) {
-  for (const { route, body, pathId, agentId } of world.server.getRequests()) {
-    if (!agentId || !route.startsWith('POST /collections')) continue;
-    for (const id of pathId ? [pathId] : getIds(body.collections ?? [body])) {
-      const record = findRecord(world, id);
+export function checkRequests(simulation) {
+  for (const { ids, agentId } of getWriteRequests(simulation)) {
+    for (const id of ids) {
+      const record = findRecord(simulation, id);
       assert(record, `${id} was sent although its confirmation did not succeed`);
       assert.equal(agentId, record.agentId, `${id} was sent as another agent`);
     }
@@ -69,25 +86,25 @@ export function checkLedger({ server, recyclerIds }) {
 }
 
 /** After recovery, the phone's `collections` are the current agent's, each in its correct state. */
-export function checkPhoneCollections(world, collections) {
-  const confirmedIds = getIds(getAgentRecords(world).map((record) => record.collection));
-  assert.deepEqual(getIds(collections), confirmedIds);
+export function checkPhoneCollections(simulation, collections) {
+  const confirmedIds = getIds(getAgentRecords(simulation).map((record) => record.collection));
+  assert.deepEqual(getIds(collections), confirmedIds, 'The phone lists the wrong collections');
 
   for (const collection of collections) {
-    const record = findRecord(world, collection.id);
-    const serverCollection = findServerCollection(world, collection.id);
+    const record = findRecord(simulation, collection.id);
+    const serverCollection = findServerCollection(simulation, collection.id);
     assert.deepEqual(getMeasurements(collection), getMeasurements(record.collection));
     assert(!collection.isVoidPending, `${collection.id} still has a pending void`);
     if (serverCollection) {
       checkStoredCollection(record, collection, serverCollection);
-      checkVoidState(world, record, collection, serverCollection);
+      checkVoidState(simulation, record, serverCollection);
     } else {
-      checkRejection(world, record, collection);
+      checkRejection(simulation, record, collection);
     }
   }
 
   assert.equal(
-    world.stores.sync.state$.peek().unseenRejectionCount,
+    simulation.stores.sync.state$.peek().unseenRejectionCount,
     collections.filter(({ status }) => status === 'rejected').length,
     'unseenRejectionCount differs from the number of rejected collections',
   );
@@ -109,47 +126,48 @@ function checkStoredCollection(record, collection, serverCollection) {
   }
 }
 
-function checkVoidState(world, record, collection, serverCollection) {
-  const { id, status, syncedAt } = serverCollection;
+function checkVoidState(simulation, record, { id, status, syncedAt }) {
   if (record.voidState === 'none') assert.equal(status, 'synced', `${id} was voided unasked`);
   if (record.voidState !== 'accepted' || status === 'voided') return;
 
-  const wasTooLate = world.server
-    .getRequests('POST /collections/{id}/void')
-    .some(
-      ({ pathId, handledAt }) => pathId === id && handledAt > Date.parse(syncedAt) + VOID_WINDOW_MS,
-    );
-  assert(wasTooLate, `The void of ${id} was lost`);
-  if (record.expectsRefusalNotice) {
-    assert.equal(collection.voidRefusalCode, 'void_window_expired', `${id} has no refusal notice`);
-  }
+  const storedAt = Date.parse(syncedAt);
+  const requests = getWriteRequests(simulation).filter(({ ids }) => ids.includes(id));
+  const wasVoidTooLate = requests.some(
+    ({ isVoid, handledAt }) => isVoid && handledAt > storedAt + VOID_WINDOW_MS,
+  );
+  // A timed-out upload can commit after the rejection of its retry has ended the queue row.
+  const wasRejectedFirst = requests.some(
+    ({ errorCode, handledAt }) => errorCode !== 'agent_suspended' && handledAt < storedAt,
+  );
+  assert(wasVoidTooLate || wasRejectedFirst, `The void of ${id} was lost`);
 }
 
-function checkRejection(world, record, { id, recyclerId, status, rejectCode }) {
-  const expectedStatuses = { none: ['rejected'], accepted: ['voided'], failed: ['rejected'] };
-  assert(
-    expectedStatuses[record.voidState].includes(status),
-    `${id} is ${status} on the phone and absent from the server`,
-  );
+function checkRejection(simulation, record, { id, recyclerId, status, rejectCode }) {
+  const expectedStatus = record.voidState === 'accepted' ? 'voided' : 'rejected';
+  assert.equal(status, expectedStatus, `${id} is ${status} but absent from the server`);
   const hasCause = {
     recycler_not_found: recyclerId === UNKNOWN_RECYCLER_ID,
     recycler_blocked: record.wasRecyclerBlocked,
-    duplicate: isDuplicate(world, record),
+    duplicate: isDuplicate(simulation, record),
   };
   assert(hasCause[rejectCode], `${id} was rejected as ${rejectCode} without cause`);
 }
 
 /** Whether an earlier collection, which the agent had not voided by then, is within the window. */
-function isDuplicate(world, record) {
+function isDuplicate(simulation, record) {
   const { recyclerId, capturedAt } = record.collection;
-  return world.records.slice(0, world.records.indexOf(record)).some(({ agentId, collection }) => {
-    const status = findServerCollection(world, collection.id)?.status;
-    const isCounted = record.earlierVoidIds.includes(collection.id) ? status === 'synced' : status;
-    return (
-      isCounted &&
-      agentId === record.agentId &&
-      collection.recyclerId === recyclerId &&
-      Math.abs(collection.capturedAt - capturedAt) < DUPLICATE_WINDOW_MS
-    );
-  });
+  return simulation.records
+    .slice(0, simulation.records.indexOf(record))
+    .some(({ agentId, collection }) => {
+      const status = findServerCollection(simulation, collection.id)?.status;
+      const isCounted = record.earlierVoidIds.includes(collection.id)
+        ? status === 'synced'
+        : status;
+      return (
+        isCounted &&
+        agentId === record.agentId &&
+        collection.recyclerId === recyclerId &&
+        Math.abs(collection.capturedAt - capturedAt) < DUPLICATE_WINDOW_MS
+      );
+    });
 }

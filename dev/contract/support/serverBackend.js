@@ -16,7 +16,7 @@ export function createServerBackend() {
   return {
     name: 'real server',
     apiUrl,
-    httpAdapter: getAdapter('http'),
+    httpAdapter: getAdapter('fetch'),
     createSocket: () => new NodeWebSocket(`${apiUrl.replace('http', 'ws')}/events`),
     addAgent: (fields) => createAgent({ database, issuer }, fields),
     addRecycler: (fields) => createRecycler({ database }, fields),

@@ -34,14 +34,14 @@ function createDeterministicDevice() {
  * Creates one phone, with the first agent signed in, and its server. `Date.now()` is the phone's
  * clock; the server's clock follows the fake `performance.now()`, which cannot be set.
  */
-export async function createWorld(serverOptions) {
+export async function createSimulation(serverOptions) {
   jest.useFakeTimers({ now: START_TIME, doNotFake: ['nextTick', 'setImmediate'] });
   await clearDatabase();
 
   const getServerTime = () => START_TIME + Math.round(performance.now());
   const server = createMemoryApi({ ...serverOptions, getCurrentTime: getServerTime });
   const agentIds = Array.from({ length: AGENT_COUNT }, () => server.addAgent().id);
-  const world = {
+  const simulation = {
     server,
     getServerTime,
     agentIds,
@@ -55,39 +55,41 @@ export async function createWorld(serverOptions) {
     blockedRecyclerIds: new Set(),
     hasClockChanged: false,
   };
-  world.device.controls.setLoginHandler((url) => server.completeLogin(url, world.currentAgentId));
+  simulation.device.controls.setLoginHandler((url) =>
+    server.completeLogin(url, simulation.currentAgentId),
+  );
 
-  await startApp(world);
-  await signIn(world);
-  return world;
+  await startApp(simulation);
+  await signIn(simulation);
+  return simulation;
 }
 
-/** Starts the app. A running app is stopped mid-statement, as if its process had been killed. */
-export async function startApp(world) {
-  world.stores?.stop();
-  const { device, server } = world;
+/** Starts the app. A running app loses its open transaction, as if its process were killed. */
+export async function startApp(simulation) {
+  simulation.stores?.stop();
+  const { device, server } = simulation;
   const { httpAdapter, createSocket } = server;
-  world.stores = createStores(
+  simulation.stores = createStores(
     createServices({ apiUrl: 'https://api.test', device, httpAdapter, createSocket }),
   );
-  await world.stores.start();
-  world.stores.history.subscribe();
+  await simulation.stores.start();
+  simulation.stores.history.subscribe();
 }
 
-export function getSignedInAgent(world) {
-  return world.stores.session.state$.peek().agent;
+export function getSignedInAgent(simulation) {
+  return simulation.stores.session.state$.peek().agent;
 }
 
 /** Signs the current agent in, unless a fault prevents it. */
-export async function signIn(world) {
-  if (getSignedInAgent(world)) return;
+export async function signIn(simulation) {
+  if (getSignedInAgent(simulation)) return;
   // Sign-in deletes the synced collections, and with them any notice of a refused void.
-  for (const record of world.records) record.expectsRefusalNotice = false;
-  await waitForResult(world.stores.session.signIn());
+  for (const record of simulation.records) record.isVoidInCurrentSession = false;
+  await waitForResult(simulation.stores.session.signIn());
 }
 
-export async function switchAgent(world, agentId) {
-  await world.stores.session.signOut();
-  world.currentAgentId = agentId;
-  await signIn(world);
+export async function switchAgent(simulation, agentId) {
+  await simulation.stores.session.signOut();
+  simulation.currentAgentId = agentId;
+  await signIn(simulation);
 }
