@@ -23,9 +23,14 @@ export const SELECT_COLLECTIONS_SQL = `
     status = 'voided' AND id IN (SELECT collectionId FROM queue) AS isVoidPending
   FROM collections`;
 
+const IS_VOIDED_ONLY_ON_PHONE_SQL = "status = 'voided' AND excluded.status = 'synced'";
+/** Neither a stale page nor the upload that precedes a pending void reverts the void. */
+const KEEPS_VOID_SQL = `${IS_VOIDED_ONLY_ON_PHONE_SQL} AND rejectCode IS NULL`;
+/** A retry was rejected, which dropped the void, and then a timed-out earlier attempt committed. */
+const HAS_UNSENT_VOID_SQL = `${IS_VOIDED_ONLY_ON_PHONE_SQL} AND rejectCode IS NOT NULL`;
+
 // All rows travel as one JSON parameter, so a batch costs one call into native code.
 // SQLite needs the WHERE clause to tell ON CONFLICT from a join condition.
-// A void is final: neither a stale page nor the upload that precedes a pending void reverts it.
 const UPSERT_COLLECTIONS_SQL = `
   INSERT INTO collections (agentId, ${INSERTED_COLUMNS.join(', ')})
   SELECT $agentId, ${INSERTED_COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')}
@@ -33,8 +38,9 @@ const UPSERT_COLLECTIONS_SQL = `
   ON CONFLICT (id) DO UPDATE SET
     ${REPLACED_COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ')},
     devicePoints = iif(totalPoints = excluded.totalPoints, devicePoints, totalPoints),
-    status = iif(status = 'voided' AND rejectCode IS NULL, status, excluded.status),
-    voidReason = coalesce(excluded.voidReason, voidReason),
+    status = iif(${KEEPS_VOID_SQL}, status, excluded.status),
+    voidReason = iif(${KEEPS_VOID_SQL}, voidReason, excluded.voidReason),
+    voidRefusalCode = iif(${HAS_UNSENT_VOID_SQL}, 'collection_not_found', voidRefusalCode),
     rejectCode = NULL,
     isRejectionUnseen = 0`;
 

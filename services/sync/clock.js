@@ -24,17 +24,22 @@ function estimateOffset(currentOffsetMs, { serverTime, sentAt, receivedAt }) {
 /** The phone's clock, corrected by the Date header of the API's responses. */
 export function createClock(settings) {
   const offsetMs$ = observable(0);
+  let lastServerTime = null;
 
   return {
     offsetMs$,
 
     getTime: () => Date.now() + offsetMs$.peek(),
 
+    /** The Date header of the latest response. Unlike `getTime()`, it is never in the future. */
+    getLastServerTime: () => lastServerTime,
+
     async restoreOffset() {
       offsetMs$.set((await settings.getValue('clockOffsetMs')) ?? 0);
     },
 
     recordServerTime(sample) {
+      lastServerTime = sample.serverTime;
       const offsetMs = estimateOffset(offsetMs$.peek(), sample);
       if (offsetMs === offsetMs$.peek()) return;
       offsetMs$.set(offsetMs);

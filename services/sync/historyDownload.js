@@ -29,11 +29,10 @@ export async function openHistoryDownload({ api, collections, settings, clock })
 
   async function downloadPage(query) {
     const page = await api.collections.listCollections({ ...query, limit: PAGE_SIZE });
-    // This response has just corrected the clock, so this is the server's time.
-    const receivedAt = clock.getTime();
+    const serverTime = clock.getLastServerTime();
     const items = page.items.map(parseApiCollection);
     await collections.saveServerCollections(items);
-    return { items, nextCursor: page.nextCursor, receivedAt };
+    return { items, nextCursor: page.nextCursor, serverTime };
   }
 
   async function downloadChanges() {
@@ -41,7 +40,7 @@ export async function openHistoryDownload({ api, collections, settings, clock })
     const firstPage = await downloadPage({ updatedAfter });
     let { nextCursor } = firstPage;
     while (nextCursor) ({ nextCursor } = await downloadPage({ updatedAfter, cursor: nextCursor }));
-    await updateCoverage({ downloadedAt: firstPage.receivedAt });
+    await updateCoverage({ downloadedAt: firstPage.serverTime });
   }
 
   /** Pages backwards through the collections that match `filter` and are not covered yet. */
@@ -72,7 +71,7 @@ export async function openHistoryDownload({ api, collections, settings, clock })
       downloadNextPage: coalesceCalls(async () => {
         if (isCompleteFrom(null)) return;
         const query = getNextQuery();
-        const { items, nextCursor, receivedAt } = await downloadPage(query);
+        const { items, nextCursor, serverTime } = await downloadPage(query);
         cursorQuery = { ...query, cursor: nextCursor };
         // The next page can hold more collections from the millisecond of the last item.
         filterCompleteFrom = nextCursor ? items[items.length - 1].capturedAt + 1 : from;
@@ -80,7 +79,7 @@ export async function openHistoryDownload({ api, collections, settings, clock })
         const extendsCoverage = !filter.wasteType && to >= coverage.completeFrom;
         await updateCoverage({
           completeFrom: extendsCoverage ? getCompleteFrom() : coverage.completeFrom,
-          downloadedAt: coverage.downloadedAt ?? receivedAt,
+          downloadedAt: coverage.downloadedAt ?? serverTime,
         });
       }),
     };
