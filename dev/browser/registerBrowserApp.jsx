@@ -8,7 +8,7 @@ import { createServices } from '../../services/createServices';
 import { createDevice } from '../../services/device/createDevice';
 import { DatePicker } from './DatePicker';
 import { LayoutDirectionView } from './LayoutDirectionView';
-import { mirrorTextAlignment } from './mirrorTextAlignment';
+import { applyNativeStyles } from './nativeStyles';
 import { installQrDecoder } from './qrDecoder';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
@@ -25,7 +25,7 @@ export function registerBrowserApp({ apiUrl }) {
   }
 
   installQrDecoder();
-  mirrorTextAlignment();
+  applyNativeStyles();
   // A browser test can define this function to replace parts of the device.
   const testStandIns = globalThis.createWeighpointStandIns?.(device);
   const services = createServices({ apiUrl, device: { ...device, ...testStandIns } });
