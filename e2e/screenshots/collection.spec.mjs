@@ -85,3 +85,11 @@ test('collection with changed points', async ({ app, stack, agent, recycler, cap
   await setPointRate(stack, 'glass', 4);
   await capture('collection-points-changed', app.getText(/rates were different/));
 });
+
+test('collection loading', async ({ app, page, agent, recycler, setFault, capture }) => {
+  await app.signIn(agent);
+  await app.recordCollection(recycler);
+  await setFault('database', 'hang');
+  await app.getText('View').click();
+  await capture('collection-loading', page.getByRole('progressbar'));
+});

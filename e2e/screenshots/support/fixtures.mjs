@@ -5,6 +5,7 @@ import { test as base, expect } from '../../support/fixtures.mjs';
 import {
   findScrollableView,
   installFaultyDevice,
+  resetHorizontalScroll,
   setFontScale,
   setSystemLocale,
   swapScrollTop,
@@ -24,6 +25,7 @@ async function applyVariant({ page, devTools }, variant, keypadHeight = 0) {
   await page.emulateMedia({ colorScheme });
   await page.evaluate(setSystemLocale, locale);
   await page.evaluate(waitForStableLayout, STABLE_LAYOUT);
+  await page.evaluate(resetHorizontalScroll);
   if (fontScale === 1) return;
   await page.evaluate(setFontScale, fontScale);
   await page.evaluate(waitForStableLayout, STABLE_LAYOUT);

@@ -6,6 +6,11 @@ export function setSystemLocale(locale) {
   window.dispatchEvent(new Event('languagechange'));
 }
 
+/** When the layout direction changes, Chromium scrolls views whose content is clipped sideways. */
+export function resetHorizontalScroll() {
+  for (const element of document.querySelectorAll('div')) element.scrollLeft = 0;
+}
+
 /** Scales text as a phone's font size setting does, which react-native-web does not implement. */
 export function setFontScale(fontScale) {
   for (const element of document.querySelectorAll('[data-scaled]')) {
