@@ -1,6 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['@shopify/flash-list'];
+// Packages that ship ES modules or assets, which Jest must transform.
+const TRANSFORMED_PACKAGES = ['@mdi/font', '@shopify/flash-list'];
 
 function createPhoneProject(platform) {
   const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
@@ -12,7 +13,7 @@ function createPhoneProject(platform) {
     modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
     transformIgnorePatterns: [
-      nodeModulesPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      nodeModulesPattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
   };
