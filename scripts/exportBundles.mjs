@@ -11,7 +11,8 @@ const PLATFORMS = ['android', 'ios'];
 
 function exportBundles() {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  const options = [...platformOptions, '--source-maps', ...process.argv.slice(2)];
+  // Without --clear, Metro's cache would keep the EXPO_PUBLIC_API_URL of an earlier export.
+  const options = [...platformOptions, '--clear', '--source-maps', ...process.argv.slice(2)];
   execFileSync('npx', ['expo', 'export', ...options], {
     cwd: REPOSITORY_ROOT,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
