@@ -119,8 +119,6 @@ module.exports = {
         motionUsagePermission: PERMISSION_MESSAGES.en.NSMotionUsageDescription,
       },
     ],
-    // React Native allows right-to-left layout by default. Do not set `supportsRTL`: on iOS it resets
-    // I18nManager.forceRTL at every start, which discards the language chosen in Profile.
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_MESSAGES) }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -50,7 +50,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: [...TEST_FILES, 'dev/{contract,faults,simulation,testing}/**/*.{js,jsx}'],
+    files: [...TEST_FILES, 'dev/{contract,faults,screenTesting,simulation,testing}/**/*.{js,jsx}'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ]);

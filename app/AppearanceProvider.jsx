@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
 
 import { AppearanceContext } from '../context/contexts';
 import { useStoreField } from '../hooks/useStores';
@@ -19,7 +19,11 @@ export function AppearanceProvider({ children }) {
   const language = resolveLanguage(useStoreField('preferences', 'language'), useLocales());
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const direction = getDirection(language);
-  const theme = useMemo(() => createTheme(scheme, direction), [scheme, direction]);
+  const { fontScale } = useWindowDimensions();
+  const theme = useMemo(
+    () => createTheme(scheme, direction, fontScale),
+    [scheme, direction, fontScale],
+  );
   const backgroundColor = theme.colors.page;
 
   useLayoutEffect(() => {

@@ -49,10 +49,9 @@ export function useHistoryExport() {
     return isPartial ? setPartialCollections(collections) : shareCsv(collections);
   });
   const closePartialExport = () => setPartialCollections(null);
-  // The sheet closes after sharing: iOS cannot present a view while another is being dismissed.
-  const partialExport = useShareAction(() =>
-    shareCsv(partialCollections).finally(closePartialExport),
-  );
+  // The agent closes the sheet. On iOS, sharing can resolve while its own sheet is still open, and
+  // a Modal that is unmounted under that one stays on the screen and takes every touch.
+  const partialExport = useShareAction(() => shareCsv(partialCollections));
 
   return { fullExport, partialExport: partialCollections && partialExport, closePartialExport };
 }

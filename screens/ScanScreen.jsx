@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { DraftRecoverySheet } from '../components/scan/DraftRecoverySheet';
 import { Scanner } from '../components/scan/Scanner';
+import { ScanOverlay } from '../components/scan/ScanOverlay';
 import { TypedCodeSheet } from '../components/scan/TypedCodeSheet';
 import { useAppearance } from '../hooks/useAppearance';
 import { useHasDraft } from '../hooks/useDraft';
@@ -29,12 +30,14 @@ export function ScanScreen({ navigation }) {
 
   return (
     <View style={[layout.fill, { backgroundColor: colors.cameraBackground }]}>
-      <Scanner
-        isActive={isFocused && isForeground}
-        isPaused={isTyping || hasDraft}
-        onRecyclerId={openRecycler}
-        onTypeCode={() => setIsTyping(true)}
-      />
+      <ScanOverlay>
+        <Scanner
+          isActive={isFocused && isForeground}
+          isPaused={isTyping || hasDraft}
+          onRecyclerId={openRecycler}
+          onTypeCode={() => setIsTyping(true)}
+        />
+      </ScanOverlay>
       {isTyping && (
         <TypedCodeSheet onRecyclerId={openRecycler} onClose={() => setIsTyping(false)} />
       )}

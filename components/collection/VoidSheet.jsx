@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { parseVoidReason } from '../../domain/collection';
 import { MAX_VOID_REASON_LENGTH } from '../../domain/limits';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -14,7 +15,7 @@ const QUICK_REASONS = ['weight', 'material', 'recycler'];
 
 function getReasonErrorKey(reason) {
   if (reason === '') return 'void.reasonRequired';
-  return reason.length > MAX_VOID_REASON_LENGTH ? 'void.reasonTooLong' : null;
+  return parseVoidReason(reason) === null ? 'void.reasonTooLong' : null;
 }
 
 export function VoidSheet({ collection, onClose }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useHistoryExport } from '../../hooks/useSharing';
 import { useStoreState } from '../../hooks/useStores';
 import { joinParts } from '../../localization/format';
-import { ConfirmSheet, GradientHeader, HeaderTitle, IconButton } from '../ui';
+import { ConfirmSheet, ErrorCallout, GradientHeader, HeaderTitle, IconButton } from '../ui';
 
 export function HistoryHeader({ canExport }) {
   const { t } = useTranslation();
@@ -46,8 +46,11 @@ function ExportButton() {
             isBusy: partialExport.isPending,
             onPress: partialExport.run,
           }}
+          cancelLabel={t('common.done')}
           onClose={closePartialExport}
-        />
+        >
+          <ErrorCallout errorCode={partialExport.errorCode} />
+        </ConfirmSheet>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { createStyleHook, useAppearance } from '../../hooks/useAppearance';
@@ -9,6 +9,9 @@ import { useStoreField } from '../../hooks/useStores';
 import { layout } from '../../styles/layout';
 import { RADII, SIZES, SPACING } from '../../styles/tokens';
 import { AppText, Icon, Touchable } from '../ui';
+
+// iOS has no trait for the role 'tab', so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 const TAB_ICONS = {
   Collect: 'qrcode-scan',
@@ -63,7 +66,7 @@ function TabButton({ name, isSelected, rejectionCount, onPress }) {
   }));
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={
         rejectionCount > 0 ? t('tabs.withRejections', { label, count: rejectionCount }) : label

@@ -21,7 +21,8 @@ export function ScanOverlay({ children }) {
   const isClockWrong = useStoreField('sync', 'isClockWrong');
   const lastSaved = useStoreField('draft', 'lastSaved');
   return (
-    <View style={[layout.fill, styles.overlay, { paddingTop, paddingBottom }]}>
+    // A flattened view is no stacking context, so the camera would sink under the screen's background.
+    <View collapsable={false} style={[layout.fill, styles.overlay, { paddingTop, paddingBottom }]}>
       {/* Keeps the light status bar readable over a bright camera image. */}
       <LinearGradient
         colors={[colors.scrim, colors.clearScrim]}

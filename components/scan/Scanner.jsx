@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { useDevice } from '../../hooks/useDevice';
 import { CameraNotice } from './CameraNotice';
-import { ScanOverlay } from './ScanOverlay';
 import { Viewfinder } from './Viewfinder';
 
 /** Shows the camera while `isActive`, or the reason why it cannot be used. */
@@ -15,7 +14,7 @@ export function Scanner({ isActive, ...viewfinderProps }) {
   const [hasCameraError, setHasCameraError] = useState(false);
   const { onTypeCode } = viewfinderProps;
 
-  if (!isActive || !permission) return <ScanOverlay />;
+  if (!isActive || !permission) return null;
   if (!permission.granted) {
     const action = permission.canAskAgain
       ? { label: t('scan.permission.allow'), onPress: requestPermission }

@@ -1,12 +1,16 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parseTypedCode } from '../../domain/recyclerCode';
 import { LEFT_TO_RIGHT } from '../../styles/layout';
 import { ActionButton, BottomSheet, TextField } from '../ui';
 
+// An Android dialog gets window focus shortly after it is shown; until then no keyboard opens.
+const FOCUS_DELAY_MS = 100;
+
 export function TypedCodeSheet({ onRecyclerId, onClose }) {
   const { t } = useTranslation();
+  const inputRef = useRef(null);
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -22,9 +26,14 @@ export function TypedCodeSheet({ onRecyclerId, onClose }) {
   }
 
   return (
-    <BottomSheet title={t('scan.typed.title')} hasUnsavedText={text !== ''} onClose={onClose}>
+    <BottomSheet
+      title={t('scan.typed.title')}
+      hasUnsavedText={text !== ''}
+      onShow={() => setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS)}
+      onClose={onClose}
+    >
       <TextField
-        autoFocus
+        ref={inputRef}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

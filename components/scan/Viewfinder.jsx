@@ -10,7 +10,6 @@ import { layout } from '../../styles/layout';
 import { RADII, SPACING } from '../../styles/tokens';
 import { AppText, Icon, Touchable } from '../ui';
 import { ScanFrame } from './ScanFrame';
-import { ScanOverlay } from './ScanOverlay';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
@@ -29,35 +28,33 @@ export function Viewfinder({ isPaused, onRecyclerId, onTypeCode, onCameraError }
         barcodeScannerSettings={SCANNER_SETTINGS}
         onBarcodeScanned={handleBarcode}
         onMountError={onCameraError}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.camera]}
       />
-      <ScanOverlay>
-        <View style={[layout.fill, layout.centered, styles.target]}>
-          <ScanFrame isInvalid={isInvalid} />
-          <View style={[styles.hint, isInvalid && styles.invalidHint]}>
-            <AppText
-              isFixed
-              variant="bodyStrong"
-              color="onDark"
-              tone={isInvalid ? 'error' : undefined}
-              align="center"
-            >
-              {t(isInvalid ? 'scan.invalid' : 'scan.hint')}
-            </AppText>
-          </View>
+      <View style={[layout.fill, layout.centered, styles.target]}>
+        <ScanFrame isInvalid={isInvalid} />
+        <View style={[styles.hint, isInvalid && styles.invalidHint]}>
+          <AppText
+            isFixed
+            variant="bodyStrong"
+            color="onDark"
+            tone={isInvalid ? 'error' : undefined}
+            align="center"
+          >
+            {t(isInvalid ? 'scan.invalid' : 'scan.hint')}
+          </AppText>
         </View>
-        <View style={styles.controls}>
-          <CameraControl
-            role="switch"
-            aria-checked={isTorchOn}
-            icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
-            label={t('scan.torch')}
-            isActive={isTorchOn}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-          <CameraControl icon="keyboard-outline" label={t('scan.typeCode')} onPress={onTypeCode} />
-        </View>
-      </ScanOverlay>
+      </View>
+      <View style={styles.controls}>
+        <CameraControl
+          role="switch"
+          aria-checked={isTorchOn}
+          icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+          label={t('scan.torch')}
+          isActive={isTorchOn}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+        <CameraControl icon="keyboard-outline" label={t('scan.typeCode')} onPress={onTypeCode} />
+      </View>
     </>
   );
 }
@@ -79,6 +76,8 @@ function CameraControl({ icon, label, isActive = false, ...touchableProps }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  // Under ScanOverlay's own content, which precedes it.
+  camera: { zIndex: -1 },
   target: { gap: SPACING.sm },
   hint: {
     paddingHorizontal: SPACING.md,

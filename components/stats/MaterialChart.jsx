@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { WASTE_TYPES } from '../../domain/limits';
 import { useAppearance } from '../../hooks/useAppearance';
 import { formatNumber } from '../../localization/format';
-import { FONTS } from '../../styles/tokens';
+import { layout } from '../../styles/layout';
+import { FONTS, SPACING } from '../../styles/tokens';
 import { AppText } from '../ui';
 import { ChartPanel, useChartProps } from './ChartPanel';
 
@@ -67,10 +69,10 @@ export function MaterialChart({ kgByWasteType }) {
       <BarChart
         {...chartProps}
         data={data}
-        xKey="name"
+        xKey="wasteType"
         yKey="weightKg"
         yDomain={[0, maxKg * AXIS_HEADROOM]}
-        labelStrategy="show"
+        showXAxisLabels={false}
         showYAxisLabels={false}
         // Hidden labels still reserve their width unless they are empty.
         formatYLabel={() => ''}
@@ -78,6 +80,31 @@ export function MaterialChart({ kgByWasteType }) {
         showHorizontalGridLines={false}
         renderBar={renderBar}
       />
+      {/* On Android, SVG text is drawn letter by letter, which disconnects Arabic words. */}
+      <View style={styles.labels}>
+        {data.map(({ wasteType, name }) => (
+          <AppText
+            key={wasteType}
+            isFixed
+            variant="caption"
+            color="muted"
+            align="center"
+            style={layout.fill}
+          >
+            {name}
+          </AppText>
+        ))}
+      </View>
     </ChartPanel>
   );
 }
+
+// The row fills the space that BarChart reserves for its hidden labels.
+const styles = StyleSheet.create({
+  labels: {
+    flexDirection: 'row',
+    marginTop: -SPACING.xl,
+    paddingStart: SPACING.sm,
+    paddingEnd: SPACING.md,
+  },
+});

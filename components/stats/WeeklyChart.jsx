@@ -27,6 +27,8 @@ export function WeeklyChart({ weeks, comparison }) {
   const trend = getTrend(comparison.changePercent);
   const data = weeks.map(({ weekStart, totalKg }) => ({
     week: formatDate(weekStart, 'd MMM'),
+    // Numeric, because Android cannot draw Arabic words in SVG text.
+    axisLabel: formatDate(weekStart, 'd/M'),
     totalKg,
   }));
   const maxKg = Math.max(MIN_AXIS_KG, ...data.map((entry) => entry.totalKg));
@@ -51,7 +53,7 @@ export function WeeklyChart({ weeks, comparison }) {
         area
         showHorizontalGridLines
         data={data}
-        xKey="week"
+        xKey="axisLabel"
         yKey="totalKg"
         yDomain={{ min: 0, max: maxKg, nice: true }}
         labelStrategy="skip"

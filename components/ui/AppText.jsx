@@ -1,9 +1,16 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { createStyleHook, useAppearance } from '../../hooks/useAppearance';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../styles/tokens';
 
 const SMALLER_VARIANTS = { display: 'headline', headline: 'title', title: 'bodyStrong' };
+
+// Android applies `maxFontSizeMultiplier` to the font size only, so the lines would keep growing.
+function getFixedSizeStyle(style, fontScale) {
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  const factor = Math.min(fontScale, MAX_FONT_SCALE.fixed);
+  return { fontSize: fontSize * factor, lineHeight: lineHeight * factor };
+}
 
 /**
  * @param {keyof TEXT_VARIANTS} [props.variant]
@@ -25,20 +32,22 @@ export function AppText({
   style,
   ...textProps
 }) {
-  const { colors } = useAppearance();
+  const { colors, fontScale } = useAppearance();
   const styles = useStyles();
   const isLong = String(textProps.children).length > shrinkAfter;
   const colorStyle = { color: tone ? colors.tones[tone].text : colors[color] };
+  const textStyle = [
+    !isUserText && styles.translated,
+    styles[isLong ? SMALLER_VARIANTS[variant] : variant],
+    styles[align],
+    colorStyle,
+    style,
+  ];
   return (
     <Text
-      maxFontSizeMultiplier={isFixed ? MAX_FONT_SCALE.fixed : MAX_FONT_SCALE.body}
-      style={[
-        !isUserText && styles.translated,
-        styles[isLong ? SMALLER_VARIANTS[variant] : variant],
-        styles[align],
-        colorStyle,
-        style,
-      ]}
+      allowFontScaling={!isFixed}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.body}
+      style={[textStyle, isFixed && getFixedSizeStyle(textStyle, fontScale)]}
       {...textProps}
     />
   );

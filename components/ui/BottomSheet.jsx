@@ -16,7 +16,7 @@ import { IconButton } from './IconButton';
  * A modal sheet, shown while it is mounted. The close button, the backdrop, Android back and the
  * iOS escape gesture call `onClose`. With `hasUnsavedText`, the backdrop does not.
  */
-export function BottomSheet({ title, onClose, hasUnsavedText = false, children }) {
+export function BottomSheet({ title, onShow, onClose, hasUnsavedText = false, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { direction } = useAppearance();
@@ -24,7 +24,13 @@ export function BottomSheet({ title, onClose, hasUnsavedText = false, children }
   const paddingBottom = useBottomInset();
   const entranceStyle = useEntranceStyle({ startOffset: 120, dampingRatio: 1 });
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onShow={onShow}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { direction, paddingTop }]}>
         <Pressable
           aria-hidden
