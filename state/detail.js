@@ -48,7 +48,7 @@ export function createDetailStore({ services, activeAccount, lookup, draft, sync
       const result = await voidCollection(id, reasonText);
       if (result.errorCode) return result;
       lookup.lookUpRecycler(collection.recyclerId);
-      draft.startDraft(collection.recyclerId, collection.lines.map(toDraftLine));
+      draft.startDraft(collection.recyclerId, collection.lines.map(toDraftLine), id);
       return {};
     },
   };

@@ -1,4 +1,4 @@
-import { advanceTime, DEFAULT_LINE, startSignedInApp } from '../dev/testing/testApp';
+import { advanceTime, DEFAULT_LINE, MINUTE_MS, startSignedInApp } from '../dev/testing/testApp';
 
 let app;
 beforeEach(async () => {
@@ -47,4 +47,65 @@ test('correcting starts no draft if the void fails', async () => {
     errorCode: 'network',
   });
   expect(app.getState('draft').draft).toBeNull();
+});
+
+describe('a correction whose original stays credited', () => {
+  async function startCorrection(id) {
+    await app.stores.detail.correctCollection(id, 'Wrong weight');
+    // Past the duplicate window, so that the server would accept the correction.
+    await advanceTime(3 * MINUTE_MS);
+  }
+
+  async function confirmCorrection() {
+    return (await app.stores.draft.confirmDraft()).collection;
+  }
+
+  async function reconnectAfterVoidWindow() {
+    await advanceTime(20 * MINUTE_MS);
+    await app.setOnline(true);
+  }
+
+  beforeEach(async () => {
+    app.server.injectFault({ type: 'lostResponse', route: 'POST /collections' });
+    const original = await app.recordCollection();
+    await app.setOnline(false);
+    await startCorrection(original.id);
+  });
+
+  test('is shown as rejected', async () => {
+    const correction = await confirmCorrection();
+
+    await reconnectAfterVoidWindow();
+
+    expect(await app.getCollection(correction.id)).toMatchObject({
+      status: 'rejected',
+      rejectCode: 'original_not_voided',
+    });
+  });
+
+  test('is not credited if it was queued before the void was refused', async () => {
+    await confirmCorrection();
+
+    await reconnectAfterVoidWindow();
+
+    expect(app.server.getLedger()).toHaveLength(1);
+  });
+
+  test('is not credited if it is confirmed after the void was refused', async () => {
+    await reconnectAfterVoidWindow();
+
+    await confirmCorrection();
+    await advanceTime();
+
+    expect(app.server.getLedger()).toHaveLength(1);
+  });
+
+  test('is not credited through a second correction', async () => {
+    await startCorrection((await confirmCorrection()).id);
+    await confirmCorrection();
+
+    await reconnectAfterVoidWindow();
+
+    expect(app.server.getLedger()).toHaveLength(1);
+  });
 });

@@ -83,7 +83,9 @@ export function createDraftStore({ services, activeAccount, preferences, rates, 
       sync.holdUploads(attachLatePosition(account, collection.id, locationFix.promise));
     }
 
-    const { errorCode } = await catchErrorCode(() => account.queue.enqueueCollection(collection));
+    const { errorCode } = await catchErrorCode(() =>
+      account.queue.enqueueCollection(collection, draft.originalId),
+    );
     if (account.signal.aborted) return errorCode ? { errorCode } : { collection };
     if (errorCode) {
       savePromise = null;
@@ -116,10 +118,14 @@ export function createDraftStore({ services, activeAccount, preferences, rates, 
   return {
     state$,
 
-    /** Replaces any current draft. `lines` prefills it; by default it has one empty line. */
-    startDraft: (recyclerId, lines = [{}]) =>
+    /**
+     * Replaces any current draft. `lines` prefills it; by default it has one empty line.
+     * `originalId` names the voided collection that the draft corrects.
+     */
+    startDraft: (recyclerId, lines = [{}], originalId = null) =>
       replaceDraft({
         id: device.generateUuid(),
+        originalId,
         recyclerId,
         recyclerName: null,
         pointsBalance: null,

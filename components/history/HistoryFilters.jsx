@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -18,8 +19,9 @@ function findPreset({ from, to }, now) {
   });
 }
 
-function formatRange({ from, to }) {
-  const [firstDay, lastDay] = [from, to - 1].map((time) => formatDate(time, 'd MMM'));
+function formatRange({ from, to }, now) {
+  const pattern = isSameYear(from, now) ? 'd MMM' : 'd MMM yyyy';
+  const [firstDay, lastDay] = [from, to - 1].map((time) => formatDate(time, pattern));
   return firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
 }
 
@@ -30,7 +32,7 @@ export function HistoryFilters() {
   const filter = useStoreField('history', 'filter');
   const [isChoosingDates, setIsChoosingDates] = useState(false);
   const preset = findPreset(filter, now);
-  const rangeLabel = preset ? t(`periods.${preset}`) : formatRange(filter);
+  const rangeLabel = preset ? t(`periods.${preset}`) : formatRange(filter, now);
 
   function applyRange(range) {
     history.setFilter(range);

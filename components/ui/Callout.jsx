@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     borderWidth: 1.5,
-    borderRadius: RADII.button,
+    borderRadius: RADII.input,
   },
 });

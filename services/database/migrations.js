@@ -48,6 +48,7 @@ export const MIGRATIONS = [
     collectionId TEXT NOT NULL UNIQUE,
     agentId TEXT NOT NULL,
     recyclerId TEXT NOT NULL,
+    originalId TEXT,
     payload TEXT NOT NULL,
     voidPayload TEXT,
     isUploaded INTEGER NOT NULL DEFAULT 0,

@@ -2,6 +2,7 @@ import { toCollectionInput } from '../api/collectionMapping';
 import { upsertCollections } from './collectionRows';
 import { DELETE_DRAFT_SQL } from './drafts';
 import { IN_JSON_LIST_SQL, toIdList } from './jsonList';
+import { rejectCollections, rejectUnvoidedCorrections } from './rejections';
 
 const DELETE_QUEUE_ROW_SQL = 'DELETE FROM queue WHERE collectionId = ?';
 
@@ -17,20 +18,26 @@ export function createQueueQueries(database, agentId, onChange) {
   }
 
   return {
-    /** Replaces the agent's draft with `collection` and its queue row. */
-    enqueueCollection: (collection) =>
+    /**
+     * Replaces the agent's draft with `collection` and its queue row.
+     * `originalId` names the collection that it corrects, or is null.
+     */
+    enqueueCollection: (collection, originalId) =>
       commitChange(async (connection) => {
         await upsertCollections(connection, agentId, [collection]);
         await connection.runAsync(
-          'INSERT INTO queue (collectionId, agentId, recyclerId, payload) VALUES (?, ?, ?, ?)',
+          `INSERT INTO queue (collectionId, agentId, recyclerId, originalId, payload)
+           VALUES (?, ?, ?, ?, ?)`,
           [
             collection.id,
             agentId,
             collection.recyclerId,
+            originalId,
             JSON.stringify(toCollectionInput(collection)),
           ],
         );
         await connection.runAsync(DELETE_DRAFT_SQL, [agentId]);
+        if (originalId) await rejectUnvoidedCorrections(connection);
       }),
 
     /** Adds a position to a collection that has not been sent yet. */
@@ -76,19 +83,10 @@ export function createQueueQueries(database, agentId, onChange) {
           [toIdList(accepted)],
         );
         await connection.runAsync(
-          `UPDATE collections SET
-             rejectCode = rejection.value ->> 'code',
-             isRejectionUnseen = status = 'queued',
-             status = iif(status = 'queued', 'rejected', status)
-           FROM json_each(?) AS rejection WHERE collections.id = rejection.value ->> 'id'`,
-          [JSON.stringify(rejected)],
+          `DELETE FROM queue WHERE collectionId ${IN_JSON_LIST_SQL} AND voidPayload IS NULL`,
+          [toIdList(accepted)],
         );
-        await connection.runAsync(
-          `DELETE FROM queue
-           WHERE (collectionId ${IN_JSON_LIST_SQL} AND voidPayload IS NULL)
-             OR collectionId ${IN_JSON_LIST_SQL}`,
-          [toIdList(accepted), toIdList(rejected)],
-        );
+        await rejectCollections(connection, rejected);
       }),
 
     completeVoid: (voidedCollection) =>
@@ -106,6 +104,7 @@ export function createQueueQueries(database, agentId, onChange) {
           [refusalCode, id],
         );
         await connection.runAsync(DELETE_QUEUE_ROW_SQL, [id]);
+        await rejectUnvoidedCorrections(connection);
       }),
 
     async getCounts() {
