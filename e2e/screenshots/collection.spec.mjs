@@ -1,6 +1,6 @@
 import { createRecycler, generateRecyclerId } from '../../dev/stack/records.mjs';
 import { setPointRate, uploadCollection } from '../support/serverData.mjs';
-import { test } from './support/fixtures.mjs';
+import { OUTPUT_DIRECTORY, test } from './support/fixtures.mjs';
 import { suspendTimeouts } from './support/pageScripts.mjs';
 import { TWO_LINES } from './support/samples.mjs';
 
@@ -36,7 +36,7 @@ test('collection after the void window', async ({ app, stack, agent, recycler, c
 
   const receipt = await app.pressForPopup('Share receipt');
   await receipt.setViewportSize({ width: 595, height: 842 });
-  await receipt.screenshot({ path: 'screenshots/receipt.png' });
+  await receipt.screenshot({ path: `${OUTPUT_DIRECTORY}/receipt.png` });
 });
 
 test('collection and history in every status', async ({ app, page, stack, agent, capture }) => {

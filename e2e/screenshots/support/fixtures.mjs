@@ -13,7 +13,7 @@ import {
 } from './pageScripts.mjs';
 import { BASE_VARIANT, getSelectedVariants } from './variants.mjs';
 
-const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../../screenshots');
+export const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../../screenshots');
 const MAX_SCROLL_TOP = 1_000_000;
 const STABLE_LAYOUT = { stableFrameCount: 4, maxFrameCount: 40 };
 
