@@ -8,6 +8,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from weighpoint.auth.errors import UnauthorizedError
 from weighpoint.errors import (
     ApiError,
     InternalError,
@@ -24,7 +25,12 @@ from weighpoint.errors import (
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 ERROR_TYPE_BY_STATUS_CODE = {
     error_type.status_code: error_type
-    for error_type in (NotFoundError, MethodNotAllowedError, PayloadTooLargeError)
+    for error_type in (
+        UnauthorizedError,
+        NotFoundError,
+        MethodNotAllowedError,
+        PayloadTooLargeError,
+    )
 }
 
 logger = structlog.get_logger()

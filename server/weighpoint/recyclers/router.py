@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Request
 
-from weighpoint.auth.dependencies import ApprovedCaller
+from weighpoint.auth.dependencies import Credentials, authenticate_request, check_approval
 from weighpoint.auth.errors import APPROVED_CALLER_ERRORS
 from weighpoint.dependencies import connect_for_reading
 from weighpoint.errors import InvalidInputError, document_errors
@@ -16,8 +16,10 @@ router = APIRouter(tags=["recyclers"])
     responses=document_errors(*APPROVED_CALLER_ERRORS, RecyclerNotFoundError, InvalidInputError),
 )
 async def get_recycler(
-    request: Request, _caller: ApprovedCaller, recycler_id: RecyclerId
+    request: Request, credentials: Credentials, recycler_id: RecyclerId
 ) -> RecyclerProfile:
     """Look up a recycler, active or blocked."""
+    # Unlike ApprovedCaller, this authenticates without a second checkout from the pool.
     async with connect_for_reading(request) as connection:
+        check_approval(await authenticate_request(request, connection, credentials))
         return await service.get_recycler(connection, recycler_id)
