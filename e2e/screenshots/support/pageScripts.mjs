@@ -19,15 +19,21 @@ export function setFontScale(fontScale) {
   }
   if (fontScale === 1) return;
 
-  // The props that limit scaling are not in the DOM, only on the element's React component.
+  // MAX_FONT_SCALE.fixed of styles/tokens.js, which AppText applies itself when `isFixed` is set.
+  const FIXED_TEXT_SCALE_LIMIT = 1.3;
+
+  // The props that limit scaling are not in the DOM, only on the element's React components.
   function getScaleLimit(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    // The props of an outer component take precedence over those that it passes down.
+    let limit = Infinity;
     for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-      if (allowFontScaling === false) return 1;
-      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+      const { allowFontScaling, isFixed, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) limit = 1;
+      else if (isFixed) limit = FIXED_TEXT_SCALE_LIMIT;
+      else if (maxFontSizeMultiplier) limit = maxFontSizeMultiplier;
     }
-    return Infinity;
+    return limit;
   }
 
   for (const element of document.querySelectorAll('[dir=auto], input')) {
