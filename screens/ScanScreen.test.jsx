@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, TextInput } from 'react-native';
 
 import {
   awardCollection,
@@ -174,6 +175,15 @@ describe('typed code', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Not a recycler code/);
     expect(screen.getByLabelText('Recycler code')).toHaveDisplayValue('ABCDEFGHIJKLC5');
+  });
+
+  test('the field is focused after the sheet is shown, when Android can open the keyboard', async () => {
+    await renderApp();
+    await pressButton('Type code');
+    await sendEvent(screen.UNSAFE_getByType(Modal), 'show');
+    await waitForDuration(SECOND_MS);
+
+    expect(screen.UNSAFE_getByType(TextInput).instance.focus).toHaveBeenCalledTimes(1);
   });
 
   test('system back closes the sheet', async () => {
