@@ -17,11 +17,14 @@ async function prepareRecording(simulation) {
 
 async function confirmDraft(simulation) {
   const confirmedAt = simulation.getServerTime();
+  const { draft } = simulation.stores.draft.state$.peek();
   const { collection } = await simulation.stores.draft.confirmDraft();
   if (!collection) return;
   simulation.records.push({
     collection,
     agentId: simulation.currentAgentId,
+    /** The collection that this one corrects, or null. */
+    originalId: draft.originalId,
     confirmedAt,
     hasReliableClock: !simulation.hasClockChanged,
     wasRecyclerBlocked: simulation.blockedRecyclerIds.has(collection.recyclerId),

@@ -127,6 +127,10 @@ function checkStoredCollection(record, collection, serverCollection) {
 }
 
 function checkVoidState(simulation, record, { id, status, syncedAt }) {
+  assert(
+    status === 'voided' || !isOriginalCredited(simulation, record),
+    `The correction ${id} and its original are both credited`,
+  );
   if (record.voidState === 'none') assert.equal(status, 'synced', `${id} was voided unasked`);
   if (record.voidState !== 'accepted' || status === 'voided') return;
 
@@ -149,8 +153,18 @@ function checkRejection(simulation, record, { id, recyclerId, status, rejectCode
     recycler_not_found: recyclerId === UNKNOWN_RECYCLER_ID,
     recycler_blocked: record.wasRecyclerBlocked,
     duplicate: isDuplicate(simulation, record),
+    original_not_voided: isOriginalCredited(simulation, record),
   };
   assert(hasCause[rejectCode], `${id} was rejected as ${rejectCode} without cause`);
+}
+
+/** Whether the collection that `record` corrects, directly or through others, is still credited. */
+function isOriginalCredited(simulation, { originalId }) {
+  if (!originalId) return false;
+  return (
+    findServerCollection(simulation, originalId)?.status === 'synced' ||
+    isOriginalCredited(simulation, findRecord(simulation, originalId))
+  );
 }
 
 /** Whether an earlier collection, which the agent had not voided by then, is within the window. */

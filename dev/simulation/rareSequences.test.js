@@ -52,3 +52,17 @@ test('a clock that jumps ahead during a download does not hide later changes', a
 
   expect(collection.status).toBe('voided');
 });
+
+test('a correction is not credited when the void of its original arrives too late', async () => {
+  const [correction] = await runCommands(
+    buildFault('POST /collections', { type: 'lostResponse' }),
+    RECORD,
+    { name: 'setNetwork', isReachable: false, isReportedOnline: false },
+    // Outside the duplicate window, so the server would accept the correction.
+    buildWait(3 * MINUTE_MS),
+    { ...buildVoid(0), isCorrection: true },
+    buildWait(16 * MINUTE_MS),
+  );
+
+  expect(correction).toMatchObject({ status: 'rejected', rejectCode: 'original_not_voided' });
+});
