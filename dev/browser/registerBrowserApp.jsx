@@ -12,10 +12,17 @@ import { applyNativeStyles } from './nativeStyles';
 import { installQrDecoder } from './qrDecoder';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
+import { waitForStorageRelease } from './waitForStorageRelease';
 
-/** Runs the app in a browser, with stand-ins for the device modules that exist only on a phone. */
+/** Returns the device, with stand-ins for the modules that exist only on a phone. */
+function createBrowserDevice() {
+  const device = createDevice();
+  const openDatabase = () => waitForStorageRelease().then(device.openDatabase);
+  return { ...device, DatePicker, openDatabase, secureStore, sharing };
+}
+
 export function registerBrowserApp({ apiUrl }) {
-  const device = { ...createDevice(), DatePicker, secureStore, sharing };
+  const device = createBrowserDevice();
 
   if (window.location.href.startsWith(device.browser.returnUrl)) {
     // This is the popup returning from sign-in or verification. It must not start the app, because

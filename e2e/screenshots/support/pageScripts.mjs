@@ -6,9 +6,17 @@ export function setSystemLocale(locale) {
   window.dispatchEvent(new Event('languagechange'));
 }
 
-/** When the layout direction changes, Chromium scrolls views whose content is clipped sideways. */
+/**
+ * After a change of layout direction, Chromium paints a view with clipped content at its previous
+ * sideways offset until the view is scrolled.
+ */
 export function resetHorizontalScroll() {
-  for (const element of document.querySelectorAll('div')) element.scrollLeft = 0;
+  for (const element of document.querySelectorAll('div')) {
+    const { direction, overflow } = getComputedStyle(element);
+    if (overflow !== 'hidden') continue;
+    element.scrollLeft = direction === 'rtl' ? -1 : 1;
+    element.scrollLeft = 0;
+  }
 }
 
 /** Scales text as a phone's font size setting does, which react-native-web does not implement. */
