@@ -53,16 +53,38 @@ test('a clock that jumps ahead during a download does not hide later changes', a
   expect(collection.status).toBe('voided');
 });
 
-test('a correction is not credited when the void of its original arrives too late', async () => {
-  const [correction] = await runCommands(
+describe('a correction whose original is voided too late', () => {
+  const REJECTION = { status: 'rejected', rejectCode: 'original_not_voided' };
+  const CORRECT = { ...buildVoid(0), isCorrection: true };
+  // The wait ends outside the duplicate window, so the server would accept the correction.
+  const COMMIT_WITHOUT_ANSWER = [
     buildFault('POST /collections', { type: 'lostResponse' }),
     RECORD,
     { name: 'setNetwork', isReachable: false, isReportedOnline: false },
-    // Outside the duplicate window, so the server would accept the correction.
     buildWait(3 * MINUTE_MS),
-    { ...buildVoid(0), isCorrection: true },
-    buildWait(16 * MINUTE_MS),
-  );
+  ];
 
-  expect(correction).toMatchObject({ status: 'rejected', rejectCode: 'original_not_voided' });
+  test('is rejected', async () => {
+    const [correction] = await runCommands(
+      ...COMMIT_WITHOUT_ANSWER,
+      CORRECT,
+      buildWait(16 * MINUTE_MS),
+    );
+
+    expect(correction).toMatchObject(REJECTION);
+  });
+
+  test('is rejected when its draft is confirmed after a sign-out', async () => {
+    const [correction] = await runCommands(
+      ...COMMIT_WITHOUT_ANSWER,
+      // The fourth write stores the draft, which is then left unconfirmed.
+      { name: 'crashDuringCommand', writeCount: 4, command: CORRECT },
+      buildWait(16 * MINUTE_MS),
+      { name: 'setNetwork', isReachable: true, isReportedOnline: true },
+      { name: 'switchAgent', agentIndex: 0 },
+      { name: 'confirmStoredDraft' },
+    );
+
+    expect(correction).toMatchObject(REJECTION);
+  });
 });
