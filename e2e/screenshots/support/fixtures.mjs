@@ -17,10 +17,10 @@ export const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../../scre
 const MAX_SCROLL_TOP = 1_000_000;
 const STABLE_LAYOUT = { stableFrameCount: 4, maxFrameCount: 40 };
 
-async function applyVariant({ page, devTools }, variant, keypadHeight = 0) {
+async function applyVariant({ page, devTools }, variant) {
   const { viewport, insets, colorScheme, locale, fontScale } = variant;
   await page.evaluate(setFontScale, 1);
-  await page.setViewportSize({ ...viewport, height: viewport.height - keypadHeight });
+  await page.setViewportSize(viewport);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.emulateMedia({ colorScheme });
   await page.evaluate(setSystemLocale, locale);
@@ -28,6 +28,12 @@ async function applyVariant({ page, devTools }, variant, keypadHeight = 0) {
   await page.evaluate(resetHorizontalScroll);
   if (fontScale === 1) return;
   await page.evaluate(setFontScale, fontScale);
+  await page.evaluate(waitForStableLayout, STABLE_LAYOUT);
+}
+
+/** A browser has no keypad, so the window shrinks by its height. */
+async function openKeypad(page, { viewport, keypadHeight }) {
+  await page.setViewportSize({ ...viewport, height: viewport.height - keypadHeight });
   await page.evaluate(waitForStableLayout, STABLE_LAYOUT);
 }
 
@@ -63,7 +69,8 @@ export const test = base.extend({
       await expect(locator.first()).toBeVisible();
       for (const [variantName, variant] of getSelectedVariants()) {
         const basePath = path.join(OUTPUT_DIRECTORY, variantName, stateName);
-        await applyVariant(session, variant, hasKeypad ? variant.keypadHeight : 0);
+        await applyVariant(session, variant);
+        if (hasKeypad) await openKeypad(page, variant);
         await page.screenshot({ path: `${basePath}.png` });
         await saveScrolledImage(page, `${basePath}.end.png`);
       }
