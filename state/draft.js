@@ -97,7 +97,7 @@ export function createDraftStore({ services, activeAccount, preferences, rates, 
     lookup.startCooldown(draft.recyclerId);
     updateState(state$, {
       ...INITIAL_STATE,
-      lastSaved: { collectionId: collection.id, recyclerName: draft.recyclerName },
+      lastSaved: { collection, recyclerName: draft.recyclerName },
     });
     preferences.setPreference('lastWasteType', draft.lines[draft.lines.length - 1].wasteType);
     sync.uploadDueRows();

@@ -80,7 +80,7 @@ describe('confirming', () => {
 
     await app.stores.draft.confirmDraft();
 
-    expect(app.getState('draft')).toMatchObject({ draft: null, lastSaved: { collectionId: id } });
+    expect(app.getState('draft')).toMatchObject({ draft: null, lastSaved: { collection: { id } } });
     expect(await app.getCollection(id)).toMatchObject({ status: 'queued', totalPoints: 19 });
   });
 

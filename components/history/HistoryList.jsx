@@ -17,6 +17,8 @@ import { HistoryRow } from './HistoryRow';
 
 // By default FlashList holds the visible rows in position, which would hide a new first row.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+// By default FlashList fills the first screen two rows at a time, with a layout pass after each.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 export function HistoryList() {
   const { colors } = useAppearance();
@@ -47,6 +49,7 @@ export function HistoryList() {
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      overrideProps={FIRST_DRAW}
       onEndReached={() => history.loadMore()}
       onEndReachedThreshold={1}
       ListEmptyComponent={HistoryPlaceholder}

@@ -19,12 +19,8 @@ import { RADII, SPACING, STATUS_STYLES } from '../../styles/tokens';
 import { AppText, Icon, Touchable } from '../ui';
 
 /** Shows the live status of the collection just saved, until the next scan. */
-export function AwardBanner({ collectionId, recyclerName }) {
-  const { collection } = useCollection(collectionId);
-  return collection && <BannerContent collection={collection} recyclerName={recyclerName} />;
-}
-
-function BannerContent({ collection, recyclerName }) {
+export function AwardBanner({ collection: savedCollection, recyclerName }) {
+  const collection = useCollection(savedCollection.id).collection ?? savedCollection;
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const navigation = useNavigation();

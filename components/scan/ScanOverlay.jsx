@@ -30,7 +30,7 @@ export function ScanOverlay({ children }) {
       />
       <StatusPills />
       {isClockWrong && <Callout text={t('sync.clockWrong')} />}
-      {lastSaved && <AwardBanner key={lastSaved.collectionId} {...lastSaved} />}
+      {lastSaved && <AwardBanner key={lastSaved.collection.id} {...lastSaved} />}
       {children}
     </View>
   );

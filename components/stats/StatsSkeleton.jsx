@@ -1,21 +1,18 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { layout } from '../../styles/layout';
-import { SPACING } from '../../styles/tokens';
-import { Panel, SkeletonBlock } from '../ui';
+import { Panel, Skeleton, SkeletonBlock } from '../ui';
 
 export function StatsSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+    <Skeleton>
       <View style={layout.columns}>
         <SkeletonPanel blockHeight={72} style={layout.fill} />
         <SkeletonPanel blockHeight={72} style={layout.fill} />
       </View>
       <SkeletonPanel blockHeight={136} />
       <SkeletonPanel blockHeight={136} />
-    </View>
+    </Skeleton>
   );
 }
 
@@ -27,5 +24,3 @@ function SkeletonPanel({ blockHeight, style }) {
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: SPACING.sm } });

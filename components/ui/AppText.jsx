@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { createStyleHook, useAppearance } from '../../hooks/useAppearance';
@@ -21,7 +22,7 @@ function getFixedSizeStyle(style, fontScale) {
  * @param {boolean} [props.isUserText] Takes the writing direction from the text, not the language.
  * @param {number} [props.shrinkAfter] Text with more characters than this uses the next smaller size.
  */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   tone,
@@ -51,7 +52,7 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});
 
 const useStyles = createStyleHook(({ direction }) => ({
   ...TEXT_VARIANTS,

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useAppearance } from '../../hooks/useAppearance';
 import { IconSet } from '../../styles/icons';
 
@@ -5,7 +7,7 @@ const DIRECTIONAL_ICONS = new Set(['arrow-right', 'chevron-left', 'chevron-right
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
 /** A decorative glyph. `color` and `tone` are theme keys, as in AppText. */
-export function Icon({ name, size = 22, color = 'text', tone }) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text', tone }) {
   const { colors, direction } = useAppearance();
   return (
     <IconSet
@@ -16,4 +18,4 @@ export function Icon({ name, size = 22, color = 'text', tone }) {
       style={direction === 'rtl' && DIRECTIONAL_ICONS.has(name) ? MIRRORED : undefined}
     />
   );
-}
+});

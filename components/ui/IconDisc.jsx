@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useAppearance } from '../../hooks/useAppearance';
@@ -6,7 +7,7 @@ import { Icon } from './Icon';
 
 const ICON_TO_DISC_RATIO = 0.55;
 
-export function IconDisc({ name, tone = 'primary', size = 40 }) {
+export const IconDisc = memo(function IconDisc({ name, tone = 'primary', size = 40 }) {
   const backgroundColor = useAppearance().colors.tones[tone].fill;
   return (
     <View
@@ -18,4 +19,4 @@ export function IconDisc({ name, tone = 'primary', size = 40 }) {
       <Icon name={name} tone={tone} size={Math.round(size * ICON_TO_DISC_RATIO)} />
     </View>
   );
-}
+});

@@ -1,21 +1,19 @@
-import { Pressable } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-const ScalingPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_SCALE = 0.96;
-const PRESS_TIMING = { duration: 90 };
-
-/** A Pressable that shrinks while pressed. Reanimated skips the timing under reduced motion. */
+/** A Pressable that shrinks while pressed, or dims under reduced motion. */
 export function Touchable({ role = 'button', style, ...pressableProps }) {
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const pressedStyle = useReducedMotion() ? styles.dimmed : styles.shrunk;
   return (
-    <ScalingPressable
+    <Pressable
       role={role}
-      onPressIn={() => scale.set(withTiming(PRESSED_SCALE, PRESS_TIMING))}
-      onPressOut={() => scale.set(withTiming(1, PRESS_TIMING))}
-      style={[style, scaleStyle]}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  shrunk: { transform: [{ scale: 0.96 }] },
+  dimmed: { opacity: 0.7 },
+});

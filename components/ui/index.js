@@ -13,7 +13,7 @@ export { ListRow } from './ListRow';
 export { Divider, ListPanel, Panel } from './Panel';
 export { FailurePlaceholder, Placeholder } from './Placeholder';
 export { ScreenLayout } from './ScreenLayout';
-export { SkeletonBlock, SkeletonList } from './Skeleton';
+export { Skeleton, SkeletonBlock, SkeletonList } from './Skeleton';
 export { SnackbarHost } from './SnackbarHost';
 export { StatusMessage } from './StatusMessage';
 export { Tag } from './Tag';
