@@ -13,10 +13,9 @@ import {
   HeaderBar,
   ScreenLayout,
 } from '../components/ui';
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDevice } from '../hooks/useDevice';
 import { useDraft } from '../hooks/useDraft';
-import { useStores } from '../hooks/useStores';
+import { useStoreField, useStores } from '../hooks/useStores';
 
 /** EntryScreen, which stays mounted underneath, returns to Scan once the draft is saved. */
 export function SummaryScreen({ navigation }) {
@@ -24,14 +23,19 @@ export function SummaryScreen({ navigation }) {
   const stores = useStores();
   const { haptics } = useDevice();
   const { draft, evaluation, isClosed } = useDraft();
-  const saving = useAsyncAction(stores.draft.confirmDraft, {
-    onSuccess: () => haptics.notifySuccess(),
-    onError: () => haptics.notifyError(),
-  });
+  const errorCode = useStoreField('draft', 'errorCode');
 
   useEffect(() => {
     stores.draft.startLocationFix();
   }, [stores]);
+
+  // The save takes too little time for a busy indicator, whose rendering would only delay it.
+  async function confirmCollection() {
+    if (isClosed || stores.draft.state$.peek().isSaving) return;
+    const { collection } = await stores.draft.confirmDraft();
+    if (collection) haptics.notifySuccess();
+    else haptics.notifyError();
+  }
 
   return (
     <ScreenLayout
@@ -43,13 +47,8 @@ export function SummaryScreen({ navigation }) {
       }
       footer={
         <>
-          <ErrorCallout errorCode={saving.errorCode} />
-          <ActionButton
-            icon="check"
-            label={t('summary.confirm')}
-            isBusy={saving.isPending || isClosed}
-            onPress={saving.run}
-          />
+          <ErrorCallout errorCode={errorCode} />
+          <ActionButton icon="check" label={t('summary.confirm')} onPress={confirmCollection} />
           <ActionButton variant="text" label={t('summary.edit')} onPress={navigation.goBack} />
         </>
       }
