@@ -1,13 +1,12 @@
-import { useSelector } from '@legendapp/state/react';
+import { useMemo } from 'react';
 
+import { selectRatesAt } from '../domain/rates';
 import { useCurrentTime } from './useCurrentTime';
-import { useStores } from './useStores';
+import { useStoreField } from './useStores';
 
-/** Returns the rate in force per waste type and re-renders when the rates change. */
+/** Returns the rate in force per waste type, within 1 s of a scheduled rate taking effect. */
 export function useCurrentRates() {
-  const { rates } = useStores();
-  useSelector(rates.state$);
-  // A scheduled rate can take effect at any moment.
-  useCurrentTime(1000);
-  return rates.getCurrentRates();
+  const rates = useStoreField('rates', 'rates');
+  const now = useCurrentTime(1000);
+  return useMemo(() => selectRatesAt(rates, now), [rates, now]);
 }

@@ -1,5 +1,5 @@
 import { useSelector } from '@legendapp/state/react';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { evaluateDraft } from '../domain/draft';
 import { useCurrentRates } from './useCurrentRates';
@@ -16,7 +16,8 @@ export function useDraft() {
   if (openDraft && openDraft !== lastDraft) setLastDraft(openDraft);
 
   const draft = openDraft ?? lastDraft;
-  return { draft, rates, evaluation: evaluateDraft(draft.lines, rates), isClosed: !openDraft };
+  const evaluation = useMemo(() => evaluateDraft(draft.lines, rates), [draft.lines, rates]);
+  return { draft, rates, evaluation, isClosed: !openDraft };
 }
 
 /** Tells whether a draft exists, without re-rendering as it is edited. */

@@ -8,6 +8,8 @@ const NO_FILTER = { from: null, to: null, wasteType: null };
 const EMPTY_LIST_STATE = {
   status: 'loading',
   items: [],
+  /** The waste type of the filter that `items` was read with. */
+  listedWasteType: null,
   isLoadingMore: false,
   downloadErrorCode: null,
 };
@@ -22,12 +24,15 @@ export function createHistoryStore({ services, activeAccount, sync }) {
     list =
       account &&
       createHistoryList({ account, filter, onChange: (changes) => updateState(state$, changes) });
-    updateState(state$, { ...EMPTY_LIST_STATE, filter });
+    updateState(state$, { filter, isLoadingMore: false, downloadErrorCode: null });
   }
 
   const reloadList = () => list?.reload();
 
-  activeAccount.onChange(() => replaceList(NO_FILTER));
+  activeAccount.onChange(() => {
+    updateState(state$, EMPTY_LIST_STATE);
+    replaceList(NO_FILTER);
+  });
 
   return {
     state$,
@@ -35,6 +40,7 @@ export function createHistoryStore({ services, activeAccount, sync }) {
     subscribe: () =>
       watchCollections({ services, activeAccount }, reloadList, [services.connectivity.changed]),
 
+    /** The previous items stay until the new ones are read, so the list reuses its rows. */
     async setFilter(changes) {
       replaceList({ ...state$.peek().filter, ...changes });
       await reloadList();

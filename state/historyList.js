@@ -50,7 +50,10 @@ export function createHistoryList({ account, filter, onChange }) {
         const dayRanges = days.map(({ from, to }) => ({ from, to }));
         const dayTotals = await account.collections.getTotals(dayRanges, filter.wasteType);
         if (!needsDownload()) downloadErrorCode = null;
-        publishState({ items: createHistoryItems(days, dayTotals) });
+        publishState({
+          items: createHistoryItems(days, dayTotals),
+          listedWasteType: filter.wasteType,
+        });
       });
       if (result.errorCode) publishState({ status: 'failed', isLoadingMore: false });
       return result;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { AppText, ListPanel } from '../ui';
 import { LineRow } from './LineRow';
 
 /** Lists `lines` with their total weight. A line with a `reviewCode` is marked for a second look. */
-export function LinesPanel({ lines, totalKg }) {
+export const LinesPanel = memo(function LinesPanel({ lines, totalKg }) {
   const { t } = useTranslation();
   return (
     <ListPanel>
@@ -29,6 +30,6 @@ export function LinesPanel({ lines, totalKg }) {
       </View>
     </ListPanel>
   );
-}
+});
 
 const styles = StyleSheet.create({ total: { paddingVertical: SPACING.sm } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -5,7 +6,7 @@ import { RecyclerStrip } from '../recycler/RecyclerStrip';
 import { GradientHeader, HeaderBar, IconButton } from '../ui';
 
 /** While collapsed, it offers to hide the keypad, because the iOS decimal keypad has no Done key. */
-export function EntryHeader({ draft, isCollapsed }) {
+export const EntryHeader = memo(function EntryHeader({ draft, isCollapsed }) {
   const { t } = useTranslation();
   if (!isCollapsed) {
     return (
@@ -31,4 +32,4 @@ export function EntryHeader({ draft, isCollapsed }) {
       />
     </GradientHeader>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,7 +11,7 @@ import { CollapsedLine } from './CollapsedLine';
 import { LineEditor } from './LineEditor';
 
 /** Shows one line in the editor, kept above the keypad, and the other lines collapsed. */
-export function LineList({ lines, rates, errorCode }) {
+export const LineList = memo(function LineList({ lines, rates, errorCode }) {
   const { t } = useTranslation();
   const { draft } = useStores();
   const [selectedKey, setSelectedKey] = useState(null);
@@ -52,6 +52,6 @@ export function LineList({ lines, rates, errorCode }) {
       )}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { gap: SPACING.sm, padding: SPACING.md } });

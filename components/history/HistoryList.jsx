@@ -23,24 +23,31 @@ const FIRST_DRAW = { initialDrawBatchSize: 10 };
 export function HistoryList() {
   const { colors } = useAppearance();
   const { history } = useStores();
-  const { items, filter, status, isRefreshing } = useStoreState('history');
+  const { items, listedWasteType, filter, status, isRefreshing } = useStoreState('history');
   const paddingBottom = useTabBarInset();
   const now = useCurrentTime();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter.from, filter.to, filter.wasteType]);
 
   function renderItem({ item: { type, key, ...props } }) {
     return type === 'day' ? (
       <DayHeading now={now} {...props} />
     ) : (
-      <HistoryRow filteredWasteType={filter.wasteType} {...props} />
+      <HistoryRow filteredWasteType={listedWasteType} {...props} />
     );
   }
 
+  if (status === 'loading') {
+    return (
+      <View style={styles.content}>
+        <HistoryPlaceholder />
+      </View>
+    );
+  }
   return (
     <FlashList
       ref={listRef}
@@ -63,7 +70,7 @@ export function HistoryList() {
           progressBackgroundColor={colors.card}
         />
       }
-      contentContainerStyle={{ paddingHorizontal: SPACING.md, paddingBottom }}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
     />
   );
 }
@@ -90,4 +97,7 @@ function HistoryListFooter() {
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.md },
+  footer: { paddingTop: SPACING.sm },
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCameraAccess } from '../../hooks/useCameraAccess';
@@ -14,7 +14,10 @@ export function Scanner({ isActive, ...viewfinderProps }) {
   const [hasCameraError, setHasCameraError] = useState(false);
   const { onTypeCode } = viewfinderProps;
 
-  if (!isActive || !permission) return null;
+  // Starting the camera is slow, so the rest of the screen, with the award banner, is drawn first.
+  const canStartCamera = useDeferredValue(isActive) && isActive;
+
+  if (!canStartCamera || !permission) return null;
   if (!permission.granted) {
     const action = permission.canAskAgain
       ? { label: t('scan.permission.allow'), onPress: requestPermission }
