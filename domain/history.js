@@ -1,5 +1,11 @@
 import { getDayRange } from './periods';
 
+export const NO_FILTER = { from: null, to: null, wasteType: null };
+
+export function isFiltered(filter) {
+  return Object.values(filter).some((value) => value !== null);
+}
+
 /** Splits collections, newest first, into `{ from, to, collections }` for each local day. */
 export function groupByDay(collections) {
   const days = [];

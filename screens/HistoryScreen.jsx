@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { HistoryFilters } from '../components/history/HistoryFilters';
 import { HistoryHeader } from '../components/history/HistoryHeader';
 import { HistoryList } from '../components/history/HistoryList';
-import { isFiltered } from '../components/history/HistoryPlaceholder';
+import { isFiltered } from '../domain/history';
 import { useStoreField, useStoreState, useStores } from '../hooks/useStores';
 import { layout } from '../styles/layout';
 

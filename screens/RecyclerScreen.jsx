@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RecentCollectionWarning } from '../components/recycler/RecentCollectionWarning';
 import { RecyclerPanel } from '../components/recycler/RecyclerPanel';
-import { isRefused } from '../components/recycler/RefusalSheet';
 import { ActionButton, GradientHeader, HeaderBar, ScreenLayout } from '../components/ui';
+import { isRefused } from '../domain/lookup';
 import { useStoreState, useStores } from '../hooks/useStores';
 
 export function RecyclerScreen({ navigation }) {

@@ -1,10 +1,10 @@
 import { observable } from '@legendapp/state';
 
+import { NO_FILTER } from '../domain/history';
 import { createHistoryList } from './historyList';
 import { updateState } from './updateState';
 import { watchCollections } from './watchCollections';
 
-const NO_FILTER = { from: null, to: null, wasteType: null };
 const EMPTY_LIST_STATE = {
   status: 'loading',
   items: [],

@@ -20,3 +20,4 @@ export const layout = StyleSheet.create({
 });
 
 export const LEFT_TO_RIGHT = { direction: 'ltr' };
+export const STRUCK_THROUGH = { textDecorationLine: 'line-through' };

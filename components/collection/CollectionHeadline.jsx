@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isCounted } from '../../domain/collection';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatDayAndTime, formatMaskedRecycler, joinParts } from '../../localization/format';
+import { STRUCK_THROUGH } from '../../styles/layout';
 import { SPACING } from '../../styles/tokens';
 import { AppText } from '../ui';
 import { StatusTag } from './StatusTag';
@@ -19,7 +20,7 @@ export function CollectionHeadline({ collection }) {
         variant="display"
         color="onDark"
         align="center"
-        style={!isCounted(collection) && styles.struck}
+        style={!isCounted(collection) && STRUCK_THROUGH}
       >
         {t('units.addedPoints', { value: collection.totalPoints })}
       </AppText>
@@ -33,6 +34,5 @@ export function CollectionHeadline({ collection }) {
 
 const styles = StyleSheet.create({
   headline: { alignItems: 'center' },
-  struck: { textDecorationLine: 'line-through' },
   caption: { marginBottom: SPACING.xs },
 });

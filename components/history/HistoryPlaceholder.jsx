@@ -2,16 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { isFiltered, NO_FILTER } from '../../domain/history';
 import { useStoreState, useStores } from '../../hooks/useStores';
 import { SPACING } from '../../styles/tokens';
 import { FailurePlaceholder, Placeholder, SkeletonList } from '../ui';
 
-const NO_FILTER = { from: null, to: null, wasteType: null };
 const WINDOW_HEIGHT_SHARE = 0.58;
-
-export function isFiltered(filter) {
-  return Object.values(filter).some((value) => value !== null);
-}
 
 /** Says why the list has no rows: loading, failed, no match or no collections. */
 export function HistoryPlaceholder() {
@@ -30,14 +26,12 @@ function PlaceholderContent() {
   const { status, filter, isLoadingMore, downloadErrorCode } = useStoreState('history');
 
   if (status === 'loading' || isLoadingMore) return <SkeletonList rowCount={5} />;
-  if (status === 'failed') {
-    return <FailurePlaceholder title={t('history.failed')} onRetry={history.refresh} />;
-  }
-  if (downloadErrorCode) {
+  const errorCode = status === 'failed' ? 'storage_failed' : downloadErrorCode;
+  if (errorCode) {
     return (
       <FailurePlaceholder
         title={t('history.failed')}
-        errorCode={downloadErrorCode}
+        errorCode={errorCode}
         onRetry={history.refresh}
       />
     );

@@ -14,7 +14,7 @@ import {
   isolateLeftToRight,
   joinParts,
 } from '../../localization/format';
-import { layout } from '../../styles/layout';
+import { layout, STRUCK_THROUGH } from '../../styles/layout';
 import { RADII, SPACING, WASTE_TYPE_ICONS } from '../../styles/tokens';
 import { StatusTag } from '../collection/StatusTag';
 import { AppText, Divider, IconDisc } from '../ui';
@@ -78,7 +78,7 @@ export const HistoryRow = memo(function HistoryRow({
             isFixed
             variant="subtitle"
             color={isCounted(collection) ? 'primary' : 'muted'}
-            style={!isCounted(collection) && styles.struck}
+            style={!isCounted(collection) && STRUCK_THROUGH}
           >
             {isolateLeftToRight(`+${formatNumber(totalPoints)}`)}
           </AppText>
@@ -106,5 +106,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   pressed: { backgroundColor: colors.chip },
   content: { paddingVertical: SPACING.sm },
   result: { alignItems: 'flex-end', gap: 2 },
-  struck: { textDecorationLine: 'line-through' },
 }));

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isRefused } from '../../domain/lookup';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyleHook } from '../../hooks/useAppearance';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -31,7 +32,7 @@ export function RecyclerPanel({ lookup: { status, recyclerId, recycler }, childr
       {status === 'loading' && <LoadingRecycler idLabel={idLabel} />}
       {status === 'found' && <FoundRecycler recycler={recycler} idLabel={idLabel} />}
       {status === 'unverified' && <UnverifiedRecycler idLabel={idLabel} />}
-      {status in REFUSAL_ICONS && <RefusedRecycler status={status} idLabel={idLabel} />}
+      {isRefused(status) && <RefusedRecycler status={status} idLabel={idLabel} />}
     </Panel>
   );
 }

@@ -1,12 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { isRefused } from '../../domain/lookup';
 import { useStoreState, useStores } from '../../hooks/useStores';
 import { ActionButton, AppText, BottomSheet } from '../ui';
-
-export function isRefused(lookupStatus) {
-  return lookupStatus === 'blocked' || lookupStatus === 'not_found';
-}
 
 /** Ends the draft when its recycler's lookup answers late with blocked or not found. */
 export function RefusalSheet({ recyclerId }) {

@@ -1,3 +1,4 @@
+import { NO_FILTER } from '../../domain/history';
 import { getStatsWeekRanges } from '../../domain/periods';
 import { parseApiCollection, toIsoString } from '../api/collectionMapping';
 import { coalesceCalls } from '../concurrency';
@@ -92,7 +93,7 @@ export async function openHistoryDownload({ api, collections, settings, clock })
     async downloadUpdates() {
       if (coverage.downloadedAt !== null) await downloadChanges();
       const [oldestWeek] = getStatsWeekRanges(clock.getTime());
-      const pager = createPager({ from: null, to: null, wasteType: null });
+      const pager = createPager(NO_FILTER);
       while (!pager.isCompleteFrom(oldestWeek.from)) await pager.downloadNextPage();
     },
   };
