@@ -46,7 +46,6 @@ function ExportButton() {
             isBusy: partialExport.isPending,
             onPress: partialExport.run,
           }}
-          cancelLabel={t('common.done')}
           onClose={closePartialExport}
         >
           <ErrorCallout errorCode={partialExport.errorCode} />

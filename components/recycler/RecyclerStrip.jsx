@@ -10,8 +10,9 @@ import { AppText, InitialAvatar } from '../ui';
 /** Names the draft's recycler inside a GradientHeader. */
 export function RecyclerStrip({ draft }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <View accessible style={[layout.row, useStyles().strip]}>
+    <View accessible style={[layout.row, styles.strip]}>
       <InitialAvatar isOnHeader variant="small" name={draft.recyclerName} />
       <AppText
         isFixed
@@ -19,11 +20,11 @@ export function RecyclerStrip({ draft }) {
         variant="subtitle"
         color="onDark"
         numberOfLines={1}
-        style={layout.fill}
+        style={layout.shrink}
       >
         {draft.recyclerName ?? t('recycler.unnamed')}
       </AppText>
-      <AppText isFixed color="onDark">
+      <AppText isFixed color="onDark" style={styles.id}>
         {formatMaskedId(draft.recyclerId)}
       </AppText>
     </View>
@@ -38,4 +39,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.headerInset,
   },
+  id: { flexShrink: 0, marginStart: 'auto' },
 }));
