@@ -2,13 +2,13 @@ import { useRef, useState } from 'react';
 
 /**
  * Tracks `action`, which resolves to an object with an optional `errorCode`.
- * `run` is ignored while an earlier call is pending.
+ * `runAction` is ignored while an earlier call is pending.
  */
 export function useAsyncAction(action, { onSuccess, onError } = {}) {
   const [state, setState] = useState({ isPending: false, errorCode: null });
   const isPendingRef = useRef(false);
 
-  async function run() {
+  async function runAction() {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setState({ isPending: true, errorCode: null });
@@ -20,5 +20,5 @@ export function useAsyncAction(action, { onSuccess, onError } = {}) {
     else onSuccess?.(result);
   }
 
-  return { ...state, run };
+  return { ...state, runAction };
 }

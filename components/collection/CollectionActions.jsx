@@ -28,7 +28,7 @@ export function CollectionActions({ collection }) {
           icon={isVoidable ? undefined : 'share-variant-outline'}
           label={t('collection.share')}
           isBusy={receiptSharing.isPending}
-          onPress={receiptSharing.run}
+          onPress={receiptSharing.runAction}
           style={styles.button}
         />
         {isVoidable && (

@@ -26,7 +26,7 @@ export function CorrectSheet({ collection, onClose }) {
       confirm={{
         label: t('correct.confirm'),
         isBusy: correction.isPending,
-        onPress: correction.run,
+        onPress: correction.runAction,
       }}
       onClose={onClose}
     >

@@ -36,7 +36,7 @@ export function VoidSheet({ collection, onClose }) {
 
   function submitVoid() {
     setIsSubmitted(true);
-    if (!reasonErrorKey) voiding.run();
+    if (!reasonErrorKey) voiding.runAction();
   }
 
   return (

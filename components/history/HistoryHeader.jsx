@@ -35,7 +35,7 @@ function ExportButton() {
         color="onDark"
         label={t('history.export')}
         isBusy={fullExport.isPending}
-        onPress={fullExport.run}
+        onPress={fullExport.runAction}
       />
       {partialExport && (
         <ConfirmSheet
@@ -44,7 +44,7 @@ function ExportButton() {
           confirm={{
             label: t('history.partialExport.action'),
             isBusy: partialExport.isPending,
-            onPress: partialExport.run,
+            onPress: partialExport.runAction,
           }}
           onClose={closePartialExport}
         >

@@ -28,7 +28,7 @@ export function DeletionSheet({ deletionDueAt, onClose }) {
             variant="danger"
             label={t('deletion.confirm')}
             isBusy={deletion.isPending}
-            onPress={deletion.run}
+            onPress={deletion.runAction}
           />
           <ActionButton variant="text" label={t('common.cancel')} onPress={onClose} />
         </>

@@ -17,7 +17,7 @@ export function SignOutSheet({ onClose }) {
         variant: 'danger',
         label: t(queuedCount > 0 ? 'signOut.anyway' : 'signOut.action'),
         isBusy: signingOut.isPending,
-        onPress: signingOut.run,
+        onPress: signingOut.runAction,
       }}
       onClose={onClose}
     >

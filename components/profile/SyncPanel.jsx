@@ -47,7 +47,7 @@ export function SyncPanel() {
         isCompact
         label={t('sync.action')}
         isBusy={syncing.isPending}
-        onPress={syncing.run}
+        onPress={syncing.runAction}
         style={styles.button}
       />
     </Panel>

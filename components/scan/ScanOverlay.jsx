@@ -21,7 +21,7 @@ export function ScanOverlay({ children }) {
   const isClockWrong = useStoreField('sync', 'isClockWrong');
   const lastSaved = useStoreField('draft', 'lastSaved');
   return (
-    // A flattened view is no stacking context, so the camera would sink under the screen's background.
+    // A flattened view is no stacking context, so the camera would be drawn behind the background.
     <View collapsable={false} style={[layout.fill, styles.overlay, { paddingTop, paddingBottom }]}>
       {/* Keeps the light status bar readable over a bright camera image. */}
       <LinearGradient

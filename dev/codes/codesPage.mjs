@@ -3,7 +3,7 @@ import express from 'express';
 import QRCode from 'qrcode';
 
 import { formatRecyclerCode } from '../../domain/recyclerCode.js';
-import { listen } from '../http/listen.mjs';
+import { startHttpServer } from '../http/server.mjs';
 import { renderPage } from '../http/page.mjs';
 
 const MAX_RECYCLER_COUNT = 50;
@@ -56,5 +56,5 @@ export function startCodesPage({ host, port, database }) {
       }),
     );
   });
-  return listen(app, { host, port });
+  return startHttpServer(app, { host, port });
 }

@@ -3,7 +3,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import express from 'express';
 import { errors, Provider } from 'oidc-provider';
 
-import { listen } from '../http/listen.mjs';
+import { startHttpServer } from '../http/server.mjs';
 import { TEST_LOGINS } from '../seed/testLogins.mjs';
 import { renderErrorPage, renderLoginPage } from './pages.mjs';
 
@@ -106,7 +106,7 @@ export async function startSignInService({ host, port, issuer, callbackUrl }) {
   const app = express();
   app.use('/interaction', createLoginRouter(provider, profileByLogin));
   app.use(provider.callback());
-  const { close } = await listen(app, { host, port });
+  const { close } = await startHttpServer(app, { host, port });
 
   return {
     serverEnvironment: {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import express from 'express';
 
-import { listen } from '../http/listen.mjs';
+import { startHttpServer } from '../http/server.mjs';
 import { renderClosedPage, renderDecisionPage } from './pages.mjs';
 
 const API_KEY = 'development-verification-key';
@@ -108,6 +108,6 @@ export async function startVerificationProvider({ host, port, publicUrl }) {
   app.use('/api', createApiRouter(sessions, publicUrl));
   app.use('/verify', createPageRouter(sessions));
 
-  const { close } = await listen(app, { host, port });
+  const { close } = await startHttpServer(app, { host, port });
   return { serverEnvironment: getServerEnvironment(publicUrl), close };
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import express from 'express';
 
-import { listen } from '../http/listen.mjs';
+import { startHttpServer } from '../http/server.mjs';
 import { runExpo } from '../stack/expo.mjs';
 import { LOOPBACK_HOST } from '../stack/stack.mjs';
 
@@ -20,6 +20,6 @@ export async function serveWebBuild(buildDirectory) {
   app.get('/return', (request, response) => {
     response.sendFile('index.html', { root: buildDirectory });
   });
-  const { port, close } = await listen(app, { host: LOOPBACK_HOST, port: 0 });
+  const { port, close } = await startHttpServer(app, { host: LOOPBACK_HOST, port: 0 });
   return { origin: `http://${LOOPBACK_HOST}:${port}`, close };
 }

@@ -96,12 +96,12 @@ async def session_factory(engine):
 def run_sql(engine, session_factory):
     """Run and commit one statement, as an administrator's console does. Return its rows."""
 
-    async def run(statement, **parameters):
+    async def execute_statement(statement, **parameters):
         async with engine.begin() as connection:
             result = await connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else None
 
-    return run
+    return execute_statement
 
 
 @pytest.fixture

@@ -28,7 +28,7 @@ async def recycler(factory):
 def run_psql(database_url, agent, recycler, tmp_path):
     """Run SQL in psql, beside the example agent and recycler. Return rows of strings."""
 
-    def run(sql, time_zone="UTC"):
+    def run_in_psql(sql, time_zone="UTC"):
         result = subprocess.run(
             ["psql", "--no-psqlrc", "--quiet", "--csv", "--set=ON_ERROR_STOP=1", database_url],
             input=sql,
@@ -41,7 +41,7 @@ def run_psql(database_url, agent, recycler, tmp_path):
             raise ConsoleError(result.stderr)
         return list(csv.DictReader(io.StringIO(result.stdout)))
 
-    return run
+    return run_in_psql
 
 
 @pytest.fixture

@@ -16,13 +16,13 @@ def record_collection(agent_client, recycler):
 
 @pytest.fixture
 def import_recyclers(run_section, tmp_path):
-    def run(rows):
+    def import_rows(rows):
         # Excel starts a UTF-8 file with a byte order mark and ends lines with CRLF.
         content = "\r\n".join(["id,display_name", *rows, ""])
         (tmp_path / "recyclers.csv").write_bytes(content.encode("utf-8-sig"))
         run_section("Import recyclers")
 
-    return run
+    return import_rows
 
 
 def test_every_documented_statement_has_a_test():

@@ -16,10 +16,10 @@ def select_columns(rows, *names):
 
 @pytest.fixture
 def create_collection(factory, agent, recycler):
-    def create(captured_at=NOON, **overrides):
+    def create_collection(captured_at=NOON, **overrides):
         return factory.create_collection(agent, recycler, captured_at, **overrides)
 
-    return create
+    return create_collection
 
 
 @pytest.fixture

@@ -10,13 +10,13 @@ from tests.responses import get_error
 def create_collections(factory, agent, recycler):
     """Store a collection for each capture time and return their IDs."""
 
-    async def create(*capture_times):
+    async def create_collections(*capture_times):
         return [
             str((await factory.create_collection(agent, recycler, captured_at)).id)
             for captured_at in capture_times
         ]
 
-    return create
+    return create_collections
 
 
 @pytest.fixture

@@ -22,7 +22,7 @@ async def post_concurrently(client):
         httpx2.AsyncClient(base_url=f"http://{address}", timeout=30) as other_client,
     ):
 
-        async def post(path, requests):
+        async def post_requests(path, requests):
             responses = await asyncio.gather(
                 *(
                     worker.post(path, headers=headers, json=body)
@@ -31,7 +31,7 @@ async def post_concurrently(client):
             )
             return Counter(response.status_code for response in responses)
 
-        yield post
+        yield post_requests
 
 
 @pytest.fixture

@@ -53,7 +53,7 @@ async def personal_data(agent, agent_client, factory, fake_provider, recycler):
 def find_personal_values(run_sql):
     """Search every column of every table. UUIDs and times are skipped: digits match by chance."""
 
-    async def find():
+    async def find_personal_values():
         columns = await run_sql("""
             SELECT table_name, column_name FROM information_schema.columns
             WHERE table_schema = 'public' AND udt_name NOT IN ('uuid', 'timestamptz')
@@ -63,23 +63,23 @@ def find_personal_values(run_sql):
         rows = await run_sql(" UNION ".join(queries))
         return {label for label, value in PERSONAL_VALUES.items() if value in str(rows)}
 
-    return find
+    return find_personal_values
 
 
 @pytest.fixture
 def get_request_state(run_sql):
-    async def get():
+    async def get_request_state():
         return (await run_sql("SELECT state FROM deletion_requests"))[0].state
 
-    return get
+    return get_request_state
 
 
 @pytest.fixture
 def count_completion_mails(run_sql):
-    async def count():
+    async def count_completion_mails():
         return len(await run_sql("SELECT id FROM mail_outbox WHERE subject LIKE '%complete'"))
 
-    return count
+    return count_completion_mails
 
 
 async def test_nothing_is_erased_before_the_due_time(

@@ -10,10 +10,10 @@ def environment(environment):
 
 @pytest.fixture
 def get_page(client):
-    async def get(**parameters):
+    async def get_page(**parameters):
         return (await client.get("/privacy", params=parameters)).text
 
-    return get
+    return get_page
 
 
 async def test_page_is_public_html(client):

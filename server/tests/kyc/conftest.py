@@ -21,7 +21,7 @@ def start_verification(agent_client):
 
 @pytest.fixture
 def get_profile(agent_client):
-    async def get():
+    async def get_agent_profile():
         return (await agent_client.get("/me")).json()
 
-    return get
+    return get_agent_profile

@@ -7,14 +7,14 @@ from tests.factories import build_collection_input, get_time_ago
 
 @pytest.fixture
 def schedule_plastic_rate(run_sql):
-    async def schedule(points_per_kg, effective_from):
+    async def insert_rate(points_per_kg, effective_from):
         await run_sql(
             "INSERT INTO point_rates VALUES ('plastic', :effective_from, :points, 1, 0.8, 0.5)",
             effective_from=effective_from,
             points=points_per_kg,
         )
 
-    return schedule
+    return insert_rate
 
 
 async def test_default_rates_are_listed(agent_client):

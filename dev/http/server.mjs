@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
 /** Serves an Express app. Rejects if `port` is taken; port 0 selects a free one. */
-export async function listen(app, { host, port }) {
+export async function startHttpServer(app, { host, port }) {
   const server = app.listen(port, host);
   await once(server, 'listening');
 
