@@ -1,15 +1,6 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
-function getChromiumPath() {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  try {
-    return execSync('command -v chromium', { encoding: 'utf8' }).trim();
-  } catch {
-    throw new Error('chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-}
+import { getChromiumPath } from './scripts/chromiumPath.mjs';
 
 /** Returns the time zone in which it is early afternoon, so that no run crosses midnight. */
 function getAfternoonTimeZone() {

@@ -1,12 +1,8 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { useDevice } from './useDevice';
 
-/** The iOS state 'inactive' (a system prompt covers the app) counts as foreground. */
 export function useIsForeground() {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  const { appState } = useDevice();
+  return useSyncExternalStore(appState.subscribe, appState.isForeground);
 }

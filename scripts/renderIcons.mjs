@@ -1,9 +1,10 @@
 // Renders the PNG files in assets/ from assets/logo.svg.
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
+
+import { getChromiumPath } from './chromiumPath.mjs';
 
 const ASSETS_DIRECTORY = new URL('../assets/', import.meta.url);
 
@@ -23,12 +24,6 @@ const IMAGES = [
   { fileName: 'splash.png', size: 512 },
   { fileName: 'splash-dark.png', size: 512, color: DARK_PRIMARY_COLOR },
 ];
-
-function getChromiumPath() {
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
-  );
-}
 
 async function renderImage(page, logoSvg, image) {
   const { fileName, size, logoScale = 1, color = WHITE, background = 'transparent' } = image;

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useDraft } from '../../hooks/useDraft';
-import { useStores } from '../../hooks/useStores';
+import { useStoreField, useStores } from '../../hooks/useStores';
 import { formatMaskedId, isolateUserText } from '../../localization/format';
 import { ActionButton, AppText, BottomSheet } from '../ui';
 
@@ -10,7 +9,7 @@ import { ActionButton, AppText, BottomSheet } from '../ui';
 export function DraftRecoverySheet() {
   const { t } = useTranslation();
   const stores = useStores();
-  const { draft } = useDraft();
+  const draft = useStoreField('draft', 'draft');
   const navigation = useNavigation();
   const recycler = isolateUserText(draft.recyclerName ?? formatMaskedId(draft.recyclerId));
 

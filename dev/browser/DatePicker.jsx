@@ -3,7 +3,7 @@ import { format, parseISO } from 'date-fns';
 const formatInputDate = (date) => date && format(date, 'yyyy-MM-dd');
 
 /** Stands in for services/device/DatePicker.jsx. Like the iOS calendar, it never closes itself. */
-export function DatePicker({ value, minimumDate, maximumDate, label, scheme, onSelect }) {
+export function DatePicker({ value, maximumDate, label, scheme, onSelect }) {
   function selectValidDate({ target }) {
     if (target.validity.valid) onSelect(parseISO(target.value));
   }
@@ -14,7 +14,6 @@ export function DatePicker({ value, minimumDate, maximumDate, label, scheme, onS
       required
       aria-label={label}
       defaultValue={formatInputDate(value)}
-      min={formatInputDate(minimumDate)}
       max={formatInputDate(maximumDate)}
       onChange={selectValidDate}
       style={{ ...INPUT_STYLE, colorScheme: scheme }}

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { AppState, Dimensions, useColorScheme } from 'react-native';
+import { Dimensions, useColorScheme } from 'react-native';
 
 /** A phone with a display cutout and a home bar. */
 export const WINDOW_METRICS = {
@@ -10,7 +10,6 @@ export const WINDOW_METRICS = {
 export const ARABIC_PHONE = { locales: [{ languageCode: 'ar' }] };
 
 const DEFAULT_STATE = {
-  appState: 'active',
   colorScheme: 'light',
   fontScale: 1,
   isKeyboardVisible: false,
@@ -33,7 +32,6 @@ function useSystemField(fieldName) {
 /** Changes what the operating system reports. `changes` has fields of DEFAULT_STATE. */
 export function updateSystem(changes) {
   state = { ...state, ...changes };
-  AppState.currentState = state.appState;
   const { width, height } = WINDOW_METRICS.frame;
   Dimensions.set({ window: { width, height, scale: 3, fontScale: state.fontScale } });
   listeners.forEach((listener) => listener());
@@ -44,9 +42,6 @@ export function resetSystem(changes) {
   useColorScheme.mockImplementation(function useFakeColorScheme() {
     return useSystemField('colorScheme');
   });
-  AppState.addEventListener.mockImplementation((eventName, listener) => ({
-    remove: subscribe(() => listener(state.appState)),
-  }));
   updateSystem({ ...DEFAULT_STATE, ...changes });
 }
 

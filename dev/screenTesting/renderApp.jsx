@@ -8,7 +8,7 @@ import { createServices } from '../../services/createServices';
 import { DatePicker } from '../../services/device/DatePicker';
 import { advanceTime, startTestApp } from '../testing/testApp';
 import { resetCamera } from './fakeCamera';
-import { resetSystem, updateSystem } from './fakeSystem';
+import { resetSystem } from './fakeSystem';
 
 /** Runs `action`, then every promise callback, due timer and render that follows from it. */
 export async function runAndFlush(action) {
@@ -93,11 +93,7 @@ export async function renderApp({
     setOnline: (isOnline) => runAndFlush(() => testApp.setOnline(isOnline)),
     updateAgent: (changes) => runAndFlush(() => server.updateAgent(agent.id, changes)),
 
-    setForeground: (isForeground) =>
-      runAndFlush(() => {
-        updateSystem({ appState: isForeground ? 'active' : 'background' });
-        controls.setForeground(isForeground);
-      }),
+    setForeground: (isForeground) => runAndFlush(() => controls.setForeground(isForeground)),
 
     /** Starts a new process on the same phone. */
     async restart() {

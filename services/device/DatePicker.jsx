@@ -4,11 +4,10 @@ import { Platform } from 'react-native';
 
 // The library's component reopens the dialog whenever a callback prop changes; its imperative
 // API opens it once.
-function AndroidDatePicker({ value, minimumDate, maximumDate, onSelect, onDismiss }) {
+function AndroidDatePicker({ value, maximumDate, onSelect, onDismiss }) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       value,
-      minimumDate,
       maximumDate,
       mode: 'date',
       onDismiss,
@@ -29,7 +28,7 @@ function AndroidDatePicker({ value, minimumDate, maximumDate, onSelect, onDismis
   return null;
 }
 
-function IosDatePicker({ value, minimumDate, maximumDate, label, language, scheme, onSelect }) {
+function IosDatePicker({ value, maximumDate, label, language, scheme, onSelect }) {
   return (
     <DateTimePicker
       aria-label={label}
@@ -38,7 +37,6 @@ function IosDatePicker({ value, minimumDate, maximumDate, label, language, schem
       locale={language}
       themeVariant={scheme}
       value={value}
-      minimumDate={minimumDate}
       maximumDate={maximumDate}
       onValueChange={(event, date) => onSelect(date)}
     />
